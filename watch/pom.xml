@@ -11,6 +11,7 @@
   <modules>
     <module>engine</module>
     <module>dev</module>
+    <module>../modules/wear-data-layer/inbox</module>
   </modules>
 
   <properties>
