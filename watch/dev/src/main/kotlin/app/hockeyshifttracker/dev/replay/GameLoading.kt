@@ -1,0 +1,59 @@
+package app.hockeyshifttracker.dev.replay
+
+import app.hockeyshifttracker.engine.messages.GameMessage
+import app.hockeyshifttracker.engine.model.WatchJson
+import app.hockeyshifttracker.testing.FakeWatch
+import app.hockeyshifttracker.testing.recording.RecordingFormatException
+import app.hockeyshifttracker.testing.recording.readRecording
+import java.io.File
+import java.io.FileNotFoundException
+import java.util.UUID
+
+private val JSON_ERROR_OFFSET = Regex("at offset (\\d+)")
+
+/** The file's name without `.gz`, `.csv` and `.json`. */
+internal fun getRecordingName(file: File): String =
+    file.name
+        .removeSuffix(".gz")
+        .removeSuffix(".csv")
+        .removeSuffix(".json")
+
+/**
+ * Reads a `.json` file as a game message, and runs any other through the recorder.
+ *
+ * @throws java.io.IOException when the file is missing or invalid
+ */
+internal fun loadGame(file: File): GameMessage {
+    if (!file.isFile) throw FileNotFoundException("${file.path}: no such file")
+    return if (file.extension == "json") readGameMessage(file) else recordGame(file)
+}
+
+private fun recordGame(file: File): GameMessage {
+    val watch = FakeWatch()
+    watch.recordGame(readRecording(file))
+    // The phone stores one game per id, so each recording needs its own.
+    val id = UUID.nameUUIDFromBytes(getRecordingName(file).encodeToByteArray())
+    return watch.phone.games
+        .single()
+        .copy(id = id.toString())
+}
+
+private fun readGameMessage(file: File): GameMessage {
+    val json = file.readText()
+    try {
+        return WatchJson.decodeFromString<GameMessage>(json).also { it.samples.decode(it.durationSec) }
+    } catch (error: IllegalArgumentException) {
+        val reason =
+            error.message
+                .orEmpty()
+                .lineSequence()
+                .first()
+        val offset =
+            JSON_ERROR_OFFSET
+                .find(reason)
+                ?.groupValues
+                ?.last()
+                ?.toInt() ?: 0
+        throw RecordingFormatException(file, lineNumber = json.take(offset).lines().size, reason, error)
+    }
+}
