@@ -25,6 +25,8 @@
     <!-- Fakes and the game generator. They depend on engine and engine's tests depend on them, so they are
          a source directory rather than a module. -->
     <testing.sourceDirectory>${project.basedir}/../testing/src/main/kotlin</testing.sourceDirectory>
+    <ktlint.version>1.5.0</ktlint.version>
+    <ktlint.options/>
   </properties>
 
   <dependencyManagement>
@@ -89,6 +91,10 @@
           </configuration>
         </plugin>
         <plugin>
+          <artifactId>maven-dependency-plugin</artifactId>
+          <version>3.8.1</version>
+        </plugin>
+        <plugin>
           <artifactId>maven-resources-plugin</artifactId>
           <version>3.3.1</version>
         </plugin>
@@ -132,5 +138,30 @@
         </plugin>
       </plugins>
     </pluginManagement>
+    <plugins>
+      <!-- These two fetch and run ktlint, for npm run lint:kotlin and format:kotlin. -->
+      <plugin>
+        <artifactId>maven-dependency-plugin</artifactId>
+        <inherited>false</inherited>
+        <configuration>
+          <artifact>com.pinterest.ktlint:ktlint-cli:${ktlint.version}:jar:all</artifact>
+          <outputDirectory>${project.build.directory}</outputDirectory>
+        </configuration>
+      </plugin>
+      <plugin>
+        <groupId>org.codehaus.mojo</groupId>
+        <artifactId>exec-maven-plugin</artifactId>
+        <version>3.5.0</version>
+        <inherited>false</inherited>
+        <configuration>
+          <executable>java</executable>
+          <workingDirectory>${project.basedir}/..</workingDirectory>
+          <commandlineArgs>
+            -jar watch/target/ktlint-cli-${ktlint.version}-all.jar --relative ${ktlint.options}
+            watch/**/*.kt watch/**/*.kts modules/**/*.kt !**/build/** !**/target/**
+          </commandlineArgs>
+        </configuration>
+      </plugin>
+    </plugins>
   </build>
 </project>

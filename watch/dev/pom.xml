@@ -43,7 +43,6 @@
       </plugin>
       <plugin>
         <artifactId>maven-dependency-plugin</artifactId>
-        <version>3.8.1</version>
         <executions>
           <!-- scripts/run-watch.mjs starts java with this class path. -->
           <execution>
