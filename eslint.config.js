@@ -42,7 +42,11 @@ module.exports = defineConfig([
         { property: 'toSorted', message: 'Hermes has no Array.prototype.toSorted.' },
         { object: 'Object', property: 'groupBy', message: 'Hermes has no Object.groupBy.' },
         { object: 'Platform', property: 'OS', message: 'The entry point injects what differs by platform.' },
-        { object: 'process', property: 'env', message: 'The entry point injects what differs by environment.' },
+        {
+          object: 'process',
+          property: 'env',
+          message: 'The entry point injects what differs by environment.',
+        },
       ],
     },
   },

@@ -8,6 +8,7 @@ const UNTRANSPILED_PACKAGES = [
   'echarts',
   'zrender',
   'nanoid',
+  'p-timeout',
   'sonner-native',
   'lucide-react-native',
   '@shopify/flash-list',

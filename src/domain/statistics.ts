@@ -1,0 +1,13 @@
+export function calculateSum(values: readonly number[]): number {
+  return values.reduce((sum, value) => sum + value, 0);
+}
+
+/** Returns the mean of the non-null `values`, or null when there is none. */
+export function calculateMean(values: readonly (number | null)[]): number | null {
+  const presentValues = values.filter((value) => value !== null);
+  return presentValues.length === 0 ? null : calculateSum(presentValues) / presentValues.length;
+}
+
+export function clampScore(value: number): number {
+  return Math.min(100, Math.max(0, value));
+}
