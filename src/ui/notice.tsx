@@ -1,0 +1,49 @@
+import type { LucideIcon } from 'lucide-react-native';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Card } from './card';
+import { Icon } from './icon';
+import { Text } from './text';
+import { SPACING, type ColorName } from './tokens';
+
+interface NoticeProps {
+  icon: LucideIcon;
+  iconColor?: ColorName;
+  background?: ColorName;
+  title: string;
+  message?: string;
+  /** Makes the whole notice a button. */
+  onPress?: () => void;
+  /** Buttons or a progress bar, shown under the text. */
+  children?: ReactNode;
+}
+
+export function Notice({
+  icon,
+  iconColor = 'primary',
+  background = 'primaryContainer',
+  title,
+  message,
+  onPress,
+  children,
+}: NoticeProps): ReactNode {
+  return (
+    <Card background={background} onPress={onPress} aria-live="polite">
+      <View style={styles.row}>
+        <Icon icon={icon} color={iconColor} />
+        <View style={styles.text}>
+          <Text variant="button">{title}</Text>
+          {message && <Text variant="caption">{message}</Text>}
+        </View>
+        {onPress && <Icon icon={ChevronRight} size={20} color={iconColor} />}
+      </View>
+      {children}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.lg },
+  text: { flex: 1 },
+});
