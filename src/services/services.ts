@@ -1,0 +1,14 @@
+import type { Database } from '../db/database';
+import type { BillingClient } from './billing-client';
+import type { Clock } from './clock';
+import type { Lifecycle } from './lifecycle';
+import type { WatchClient } from './watch-client';
+
+/** Everything outside the JavaScript runtime. An entry point passes device adapters or fakes. */
+export interface Services {
+  database: Database;
+  clock: Clock;
+  lifecycle: Lifecycle;
+  watch: WatchClient;
+  billing: BillingClient;
+}

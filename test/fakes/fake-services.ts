@@ -1,0 +1,29 @@
+import type { Database } from '../../src/db/database';
+import { writeSetting } from '../../src/db/settings-repository';
+import type { Clock } from '../../src/services/clock';
+import type { Services } from '../../src/services/services';
+import { FakeBillingClient } from './fake-billing-client';
+import { FakeLifecycle } from './fake-lifecycle';
+import { FakeWatchClient } from './fake-watch-client';
+
+export interface FakeServices extends Services {
+  lifecycle: FakeLifecycle;
+  watch: FakeWatchClient;
+  billing: FakeBillingClient;
+}
+
+export function createFakeServices(database: Database, clock: Clock): FakeServices {
+  return {
+    database,
+    clock,
+    lifecycle: new FakeLifecycle(),
+    watch: new FakeWatchClient(clock),
+    billing: new FakeBillingClient(),
+  };
+}
+
+/** Makes the player own the unlock, in the store and in the cached entitlement. */
+export function grantPro({ database, billing, clock }: FakeServices): void {
+  const { token } = billing.recordPurchase('purchased');
+  writeSetting(database, 'entitlement', { purchaseToken: token, verifiedAt: clock.getCurrentInstant() });
+}
