@@ -1,0 +1,12 @@
+import type { ReactNode } from 'react';
+import { LiveGameNotice } from '../watch-sync/live-game-notice';
+import { SyncProblemNotices } from '../watch-sync/sync-problem-notices';
+
+export function HistoryNotices(): ReactNode {
+  return (
+    <>
+      <LiveGameNotice />
+      <SyncProblemNotices isDismissible />
+    </>
+  );
+}

@@ -1,0 +1,89 @@
+import { FlashList } from '@shopify/flash-list';
+import Trophy from 'lucide-react-native/icons/trophy';
+import { useMemo, useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useDatabaseQuery } from '../../data/use-database';
+import { useUnits } from '../../data/use-setting';
+import { listSeasons } from '../../db/season-repository';
+import { Button } from '../../ui/button';
+import { EmptyState } from '../../ui/empty-state';
+import { SectionHeading } from '../../ui/list';
+import { TabScreen } from '../../ui/tab-screen';
+import { SPACING } from '../../ui/tokens';
+import { useIsPro } from '../paywall/use-pro-access';
+import { WatchChip } from '../watch-sync/watch-chip';
+import { EmptyHistory } from './empty-history';
+import { GameCard } from './game-card';
+import { HiddenGamesNotice } from './hidden-games-notice';
+import { HistoryFilters } from './history-filters';
+import { HistoryNotices } from './history-notices';
+import { insertMonthHeadings } from './month-headings';
+import { useGamePages } from './use-game-pages';
+
+export function HistoryScreen(): ReactNode {
+  const isPro = useIsPro();
+  const units = useUnits();
+  const [seasonId, setSeasonId] = useState<string | null>(null);
+  // A deleted season or a refunded unlock clears the filter.
+  const season = useDatabaseQuery(['seasons'], listSeasons).find(({ id }) => isPro && id === seasonId);
+  const { games, loadNextPage } = useGamePages(season?.id);
+  const items = useMemo(() => insertMonthHeadings(games), [games]);
+
+  if (games.length === 0 && !season) {
+    return (
+      <TabScreen title="History">
+        <HistoryNotices />
+        <EmptyHistory />
+      </TabScreen>
+    );
+  }
+
+  return (
+    <TabScreen title="History" action={<WatchChip />} isScrollable={false}>
+      <FlashList
+        data={items}
+        keyExtractor={(item) => item.id}
+        getItemType={(item) => ('month' in item ? 'month' : 'game')}
+        renderItem={({ item }) => (
+          <View style={styles.item}>
+            {'month' in item ? (
+              <SectionHeading title={item.month} />
+            ) : (
+              <GameCard game={item} units={units} isPro={isPro} />
+            )}
+          </View>
+        )}
+        onEndReached={loadNextPage}
+        onEndReachedThreshold={2}
+        // By default the list holds its first item in place, which would put a new game above the screen.
+        maintainVisibleContentPosition={{ disabled: true }}
+        contentContainerStyle={styles.content}
+        ListHeaderComponent={
+          <View style={styles.header}>
+            <HistoryNotices />
+            <HistoryFilters season={season} onSelectSeason={setSeasonId} />
+          </View>
+        }
+        ListEmptyComponent={
+          <View style={styles.empty}>
+            <EmptyState
+              icon={Trophy}
+              title="No games in this season"
+              message="New games within its dates join it. To add an older one, open that game and assign the season."
+            >
+              <Button variant="text" label="Show all games" onPress={() => setSeasonId(null)} />
+            </EmptyState>
+          </View>
+        }
+        ListFooterComponent={HiddenGamesNotice}
+      />
+    </TabScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.xl },
+  header: { gap: SPACING.md, paddingTop: 6, paddingBottom: SPACING.md },
+  item: { paddingBottom: SPACING.md },
+  empty: { paddingTop: 64 },
+});

@@ -1,0 +1,16 @@
+import { router } from 'expo-router';
+import { useDatabaseQuery } from '../../data/use-database';
+import { hasProAccess } from '../../db/access';
+
+export function useIsPro(): boolean {
+  return useDatabaseQuery(['pro-access'], hasProAccess);
+}
+
+export function openPaywall(): void {
+  router.navigate('/paywall');
+}
+
+/** Returns `action` for a pro player, and a function that opens the paywall for a free one. */
+export function useProAction(action: () => void): () => void {
+  return useIsPro() ? action : openPaywall;
+}

@@ -1,0 +1,13 @@
+import { ExpoRoot } from 'expo-router';
+import type { ReactNode } from 'react';
+import { Startup, type StartupProps } from './features/shell/startup';
+
+const routes = require.context('./app');
+
+export function App({ createServices }: StartupProps): ReactNode {
+  return (
+    <Startup createServices={createServices}>
+      <ExpoRoot context={routes} />
+    </Startup>
+  );
+}
