@@ -1,0 +1,31 @@
+import { test as base, expect } from '@playwright/test';
+
+/** Playwright's `test`, failing on any console error or uncaught exception. */
+export const test = base.extend({
+  page: async ({ page }, runTest) => {
+    const errors: string[] = [];
+    page.on('pageerror', (error) => errors.push(error.message));
+    page.on('console', (message) => message.type() === 'error' && errors.push(message.text()));
+    await runTest(page);
+    expect(errors).toEqual([]);
+  },
+});
+
+/** Opens `path` of the dev entry in a scenario from dev/scenarios.ts. */
+export async function openApp(page, scenario, path = '/') {
+  await page.goto(`${path}${path.includes('?') ? '&' : '?'}scenario=${scenario}`);
+  await page.getByRole('heading').filter({ visible: true }).first().waitFor({ timeout: 120_000 });
+}
+
+/** Runs a command from dev/commands, as its button in the panel does. */
+export async function runCommand(page, label) {
+  await page.evaluate((commandLabel) => window.runDevCommand(commandLabel), label);
+}
+
+export async function pressButton(page, name) {
+  await page.getByRole('button', { name, exact: true }).filter({ visible: true }).last().click();
+}
+
+export async function openTab(page, name) {
+  await page.getByRole('tab', { name }).click();
+}
