@@ -3,6 +3,7 @@ import { openApp, test } from './preview';
 
 const OUTPUT_DIRECTORY = 'build/screenshots/phone';
 const SETTLE_MS = 400;
+const HIDE_FAST_REFRESH_BADGE = '.__expo_fast_refresh { display: none !important }';
 
 /** Imitates Android's font scale, which a browser lacks. */
 function scaleFonts(scale) {
@@ -24,7 +25,10 @@ export function captureScreenshots(screenName, states) {
     test(`${screenName} ${stateName}`, async ({ page }) => {
       async function saveScreenshot(variant) {
         await page.waitForTimeout(SETTLE_MS);
-        await page.screenshot({ path: `${OUTPUT_DIRECTORY}/${screenName}-${stateName}.${variant}.png` });
+        await page.screenshot({
+          path: `${OUTPUT_DIRECTORY}/${screenName}-${stateName}.${variant}.png`,
+          style: HIDE_FAST_REFRESH_BADGE,
+        });
       }
 
       await page.setViewportSize({ width: 412, height });

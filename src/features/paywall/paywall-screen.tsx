@@ -41,7 +41,7 @@ export function PaywallScreen(): ReactNode {
     >
       <View style={styles.header}>
         <View style={styles.headingRow}>
-          <Text role="heading" variant="heading" style={styles.heading}>
+          <Text role="heading" variant="heading" style={styles.heading} maxFontSizeMultiplier={1.1}>
             {isPro ? 'Pro is unlocked' : 'See your\nwhole season'}
           </Text>
           {isPro ? <Icon icon={BadgeCheck} size={40} color="success" /> : <TrendIllustration />}
