@@ -1,5 +1,6 @@
 import { index, integer, real, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 import type { GameRecord } from '../domain/game';
+import type { HealthRecordType } from '../domain/health-records';
 import type { Interval } from '../domain/interval';
 import type { ProfileValues } from '../domain/profile';
 import type { Season } from '../domain/season';
@@ -69,6 +70,24 @@ export const deletedGames = sqliteTable('deleted_games', {
   id: text('id').primaryKey(),
   deletedAt: text('deleted_at').notNull(),
 });
+
+/** What Health Connect has of each game. A row outlives its game, so that a deletion and its Undo are synced. */
+export const healthSyncItems = sqliteTable(
+  'health_sync_items',
+  {
+    gameId: text('game_id').primaryKey(),
+    /** False for a past game that the player has not asked to sync. */
+    isSelected: integer('is_selected', { mode: 'boolean' }).notNull(),
+    /** The game's updatedAt, or its tombstone's deletedAt, to which `status` refers. */
+    changedAt: text('changed_at').notNull(),
+    status: text('status').$type<'skipped' | 'pending' | 'sent' | 'failed'>().notNull(),
+    attemptCount: integer('attempt_count').notNull(),
+    nextAttemptAt: text('next_attempt_at').notNull(),
+    /** The record types that Health Connect may hold. */
+    recordTypes: text('record_types', { mode: 'json' }).$type<HealthRecordType[]>().notNull(),
+  },
+  (table) => [index('health_sync_items_due').on(table.status, table.nextAttemptAt)],
+);
 
 /** Single values such as the profile, as JSON; see settings-repository.ts. */
 export const settings = sqliteTable('settings', {

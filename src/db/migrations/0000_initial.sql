@@ -45,6 +45,17 @@ CREATE TABLE `games` (
 CREATE INDEX `games_started_at` ON `games` (`started_at`,`id`);--> statement-breakpoint
 CREATE INDEX `games_season_started_at` ON `games` (`season_id`,`started_at`,`id`);--> statement-breakpoint
 CREATE INDEX `games_received_at` ON `games` (`received_at`);--> statement-breakpoint
+CREATE TABLE `health_sync_items` (
+	`game_id` text PRIMARY KEY NOT NULL,
+	`is_selected` integer NOT NULL,
+	`changed_at` text NOT NULL,
+	`status` text NOT NULL,
+	`attempt_count` integer NOT NULL,
+	`next_attempt_at` text NOT NULL,
+	`record_types` text NOT NULL
+);
+--> statement-breakpoint
+CREATE INDEX `health_sync_items_due` ON `health_sync_items` (`status`,`next_attempt_at`);--> statement-breakpoint
 CREATE TABLE `seasons` (
 	`id` text PRIMARY KEY NOT NULL,
 	`name` text NOT NULL,
