@@ -33,11 +33,11 @@ export const LIGHT_COLORS: Colors = {
   onPrimary: '#FFFFFF',
   primaryContainer: '#D7EAFA',
   benchSegment: '#BCCAD9',
-  heartRate: '#C82443',
-  error: '#C82443',
-  effort: '#9E5700',
-  warning: '#9E5700',
-  success: '#0A784C',
+  heartRate: '#C32241',
+  error: '#C32241',
+  effort: '#995500',
+  warning: '#995500',
+  success: '#09744A',
   scrim: '#0B172680',
 };
 
