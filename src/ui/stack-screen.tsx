@@ -16,6 +16,8 @@ interface StackScreenProps {
   /** Stays above the keyboard and the navigation bar. */
   footer?: ReactNode;
   onBack?: () => void;
+  /** False when `children` is a list that scrolls by itself. */
+  isScrollable?: boolean;
   children: ReactNode;
 }
 
@@ -25,6 +27,7 @@ export function StackScreen({
   actions,
   footer,
   onBack = navigateBack,
+  isScrollable = true,
   children,
 }: StackScreenProps): ReactNode {
   const insets = useSafeAreaInsets();
@@ -44,22 +47,31 @@ export function StackScreen({
         </View>
         {actions}
       </View>
-      <ScrollView
-        keyboardShouldPersistTaps="handled"
-        scrollEventThrottle={50}
-        onScroll={(event) => setIsScrolled(event.nativeEvent.contentOffset.y > TYPOGRAPHY.heading.lineHeight)}
-        contentContainerStyle={[styles.content, { paddingBottom: SPACING.xl + (footer ? 0 : insets.bottom) }]}
-      >
-        {hasHeading && (
-          <View>
-            <Text role="heading" variant="heading">
-              {title}
-            </Text>
-            <Text color="textSecondary">{subtitle}</Text>
-          </View>
-        )}
-        {children}
-      </ScrollView>
+      {isScrollable ? (
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          scrollEventThrottle={50}
+          onScroll={(event) =>
+            setIsScrolled(event.nativeEvent.contentOffset.y > TYPOGRAPHY.heading.lineHeight)
+          }
+          contentContainerStyle={[
+            styles.content,
+            { paddingBottom: SPACING.xl + (footer ? 0 : insets.bottom) },
+          ]}
+        >
+          {hasHeading && (
+            <View>
+              <Text role="heading" variant="heading">
+                {title}
+              </Text>
+              <Text color="textSecondary">{subtitle}</Text>
+            </View>
+          )}
+          {children}
+        </ScrollView>
+      ) : (
+        children
+      )}
       {footer && <View style={[styles.footer, { paddingBottom: SPACING.md + insets.bottom }]}>{footer}</View>}
     </KeyboardAvoidingView>
   );
