@@ -1,6 +1,8 @@
+import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { useCallback, useState, type ReactNode } from 'react';
 import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { App } from '../src/root';
+import { AndroidDatePicker } from '../src/services/date-picker';
 import { SPACING } from '../src/ui/tokens';
 import { useColors } from '../src/ui/use-colors';
 import type { FakeServices } from '../test/fakes/fake-services';
@@ -17,7 +19,7 @@ export function DevicePreview(): ReactNode {
   const createServices = useCallback(async () => {
     const createdServices = await createDevServices(scenarioName);
     setServices(createdServices);
-    return createdServices;
+    return { ...createdServices, datePicker: new AndroidDatePicker(DateTimePickerAndroid) };
   }, [scenarioName]);
 
   return (

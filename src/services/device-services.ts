@@ -1,9 +1,11 @@
+import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { drizzle } from 'drizzle-orm/expo-sqlite';
 import * as ExpoIap from 'expo-iap';
 import { openDatabaseAsync } from 'expo-sqlite';
 import WearDataLayer from '../../modules/wear-data-layer';
 import { migrateDatabase } from '../db/database';
 import { systemClock } from './clock';
+import { AndroidDatePicker } from './date-picker';
 import { deviceLifecycle } from './lifecycle';
 import { PlayBillingClient } from './play-billing-client';
 import type { Services } from './services';
@@ -19,5 +21,6 @@ export async function createDeviceServices(): Promise<Services> {
     lifecycle: deviceLifecycle,
     watch: WearDataLayer,
     billing: new PlayBillingClient(ExpoIap),
+    datePicker: new AndroidDatePicker(DateTimePickerAndroid),
   };
 }

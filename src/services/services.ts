@@ -1,6 +1,7 @@
 import type { Database } from '../db/database';
 import type { BillingClient } from './billing-client';
 import type { Clock } from './clock';
+import type { DatePicker } from './date-picker';
 import type { Lifecycle } from './lifecycle';
 import type { WatchClient } from './watch-client';
 
@@ -11,4 +12,5 @@ export interface Services {
   lifecycle: Lifecycle;
   watch: WatchClient;
   billing: BillingClient;
+  datePicker: DatePicker;
 }

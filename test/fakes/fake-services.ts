@@ -3,6 +3,7 @@ import { writeSetting } from '../../src/db/settings-repository';
 import type { Clock } from '../../src/services/clock';
 import type { Services } from '../../src/services/services';
 import { FakeBillingClient } from './fake-billing-client';
+import { FakeDatePicker } from './fake-date-picker';
 import { FakeLifecycle } from './fake-lifecycle';
 import { FakeWatchClient } from './fake-watch-client';
 
@@ -10,6 +11,7 @@ export interface FakeServices extends Services {
   lifecycle: FakeLifecycle;
   watch: FakeWatchClient;
   billing: FakeBillingClient;
+  datePicker: FakeDatePicker;
 }
 
 export function createFakeServices(database: Database, clock: Clock): FakeServices {
@@ -19,6 +21,7 @@ export function createFakeServices(database: Database, clock: Clock): FakeServic
     lifecycle: new FakeLifecycle(),
     watch: new FakeWatchClient(clock),
     billing: new FakeBillingClient(),
+    datePicker: new FakeDatePicker(),
   };
 }
 
