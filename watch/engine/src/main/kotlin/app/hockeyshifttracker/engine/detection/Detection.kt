@@ -11,7 +11,7 @@ data class Detection(
 }
 
 /**
- * @property interval from the backdated start to the end of the latest active second
+ * @property interval from the backdated start, which may still be corrected, to the end of the latest active second
  * @property isOnIce false in the provisional bench state, from which the same shift resumes after a stoppage
  * @property isAlertAllowed whether the player is skating clearly enough, in this second, for a target alert
  */

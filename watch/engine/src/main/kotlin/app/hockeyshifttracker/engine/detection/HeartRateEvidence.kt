@@ -9,7 +9,7 @@ private const val LAG_SEC = 10
 private const val WINDOW_SEC = 8
 
 /** Heart rate approaches the demand of the current effort with about this time constant. */
-private const val TIME_CONSTANT_SEC = 50.0
+private const val TIME_CONSTANT_SEC = 60.0
 
 private const val RESTING_PERCENTILE = 10
 private const val PEAK_PERCENTILE = 98
@@ -18,7 +18,7 @@ private const val PEAK_PERCENTILE = 98
 private const val MIN_RANGE_BPM = 20.0
 
 /** A demand this far below the player's peak is neutral; the evidence saturates at the same distance on each side. */
-private const val NEUTRAL_BELOW_PEAK_BPM = 25.0
+private const val NEUTRAL_BELOW_PEAK_BPM = 20.0
 
 /** Smaller than motion's limits, so heart rate alone neither creates a shift nor overrules clear strides. */
 private const val MAX_EVIDENCE = 0.6

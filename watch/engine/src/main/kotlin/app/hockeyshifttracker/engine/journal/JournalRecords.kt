@@ -50,8 +50,8 @@ internal class JournalEntry(
 
 internal fun encodeJournalRow(sample: Sample): List<Int> =
     with(sample) {
-        listOf(heartRateByte, accelerationByte, cadenceByte, speedByte, smoothnessPercent, regularityPercent)
+        listOf(heartRateByte, accelerationByte, cadenceByte, speedByte, smoothnessPercent, regularityPercent, swingPercent)
     }
 
 internal fun decodeJournalRow(row: List<Int>): Sample =
-    decodeSample(row[0], row[1], row[2], row[3]).copy(smoothnessPercent = row[4], regularityPercent = row[5])
+    decodeSample(row[0], row[1], row[2], row[3]).copy(smoothnessPercent = row[4], regularityPercent = row[5], swingPercent = row[6])

@@ -9,6 +9,7 @@ package app.hockeyshifttracker.engine.model
  * @property heartRateBpm 30..230, or null when missing
  * @property smoothnessPercent share of the motion that lies in the frequency band of strides; not in the game message
  * @property regularityPercent how closely the last seconds repeat at a stride's period; not in the game message
+ * @property swingPercent mean magnitude above gravity, as a share of the motion; not in the game message
  */
 data class Sample(
     val motionMg: Double?,
@@ -17,6 +18,7 @@ data class Sample(
     val heartRateBpm: Int? = null,
     val smoothnessPercent: Int = 0,
     val regularityPercent: Int = 0,
+    val swingPercent: Int = 0,
 ) {
     val isRecorded: Boolean get() = motionMg != null
 

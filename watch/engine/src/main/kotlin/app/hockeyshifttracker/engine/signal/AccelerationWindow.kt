@@ -11,13 +11,16 @@ internal const val WINDOW_SEC = 3
 private const val BIN_MS = 1000 / RESAMPLING_RATE_HZ
 private const val MIN_FILLED_BIN_COUNT = 4
 
-/** Resamples the accelerometer into fixed bins and retains the last [WINDOW_SEC] seconds. Allocates nothing per event. */
+/**
+ * Decimates the accelerometer to one value per bin and retains the last [WINDOW_SEC] seconds, without allocating per
+ * event. Averaging a bin would smooth a fast sensor more than a slow one, and smoothness is evidence of skating.
+ */
 internal class AccelerationWindow {
     /** Magnitude minus gravity, oldest first. Valid after [closeSecond] returns true. */
     val valuesMg = DoubleArray(WINDOW_SEC * RESAMPLING_RATE_HZ)
 
-    private val binSumsMg = DoubleArray(RESAMPLING_RATE_HZ)
-    private val binEventCounts = IntArray(RESAMPLING_RATE_HZ)
+    /** The first value in each bin of the open second; NaN for an empty bin. */
+    private val binsMg = DoubleArray(RESAMPLING_RATE_HZ) { Double.NaN }
 
     /** [offsetMs] is the event's time within the open second, 0..999. */
     fun addEvent(
@@ -25,26 +28,23 @@ internal class AccelerationWindow {
         magnitudeMps2: Double,
     ) {
         val binIndex = offsetMs / BIN_MS
-        binSumsMg[binIndex] += (magnitudeMps2 / GRAVITY_MPS2 - 1) * 1000
-        binEventCounts[binIndex]++
+        if (binsMg[binIndex].isNaN()) binsMg[binIndex] = (magnitudeMps2 / GRAVITY_MPS2 - 1) * 1000
     }
 
     /** Appends the open second to [valuesMg]. Returns false, and clears the window, when it has too few events. */
     fun closeSecond(): Boolean {
-        val isMeasured = binEventCounts.count { it > 0 } >= MIN_FILLED_BIN_COUNT
+        val isMeasured = binsMg.count { !it.isNaN() } >= MIN_FILLED_BIN_COUNT
         if (isMeasured) appendBins() else valuesMg.fill(0.0)
-        binSumsMg.fill(0.0)
-        binEventCounts.fill(0)
+        binsMg.fill(Double.NaN)
         return isMeasured
     }
 
+    /** An empty bin repeats the previous value. */
     private fun appendBins() {
         valuesMg.copyInto(valuesMg, startIndex = RESAMPLING_RATE_HZ)
-        val firstIndex = valuesMg.size - RESAMPLING_RATE_HZ
-        for (binIndex in 0 until RESAMPLING_RATE_HZ) {
-            val index = firstIndex + binIndex
-            val eventCount = binEventCounts[binIndex]
-            valuesMg[index] = if (eventCount > 0) binSumsMg[binIndex] / eventCount else valuesMg[index - 1]
+        binsMg.forEachIndexed { binIndex, binMg ->
+            val index = valuesMg.size - RESAMPLING_RATE_HZ + binIndex
+            valuesMg[index] = if (binMg.isNaN()) valuesMg[index - 1] else binMg
         }
     }
 }

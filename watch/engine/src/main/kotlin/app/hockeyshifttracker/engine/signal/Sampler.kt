@@ -24,6 +24,7 @@ class Sampler(
 ) : SensorEventSink {
     private val closedSamples = restoredSamples.toMutableList()
     private val window = AccelerationWindow()
+    private val motionMeter = MotionMeter()
     private val heartRateBySecond = HashMap<Int, Int>()
     private val stepCountBySecond = HashMap<Int, Int>()
     private var remainingHoldSec = 0
@@ -78,7 +79,7 @@ class Sampler(
         val motion =
             if (window.closeSecond()) {
                 remainingHoldSec = MAX_HELD_SEC
-                measureMotion(window.valuesMg).quantize()
+                motionMeter.measureLastSecond(window.valuesMg).quantize()
             } else if (remainingHoldSec > 0) {
                 remainingHoldSec--
                 samples.last()

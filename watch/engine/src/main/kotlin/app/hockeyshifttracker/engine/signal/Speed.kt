@@ -13,7 +13,7 @@ private const val REFERENCE_MOTION_MG = 150.0
 private const val MAX_ACCELERATION_MPS2 = 2.0
 
 /** A skater who stops striding glides, and loses at most this much speed in a second. */
-private const val GLIDE_DECELERATION_MPS2 = 0.6
+private const val GLIDE_DECELERATION_MPS2 = 0.4
 
 private const val MAX_SPEED_MPS = 40 / 3.6
 

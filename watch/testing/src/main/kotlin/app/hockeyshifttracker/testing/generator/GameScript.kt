@@ -37,7 +37,8 @@ class GameScript(
         addIceTime(durationSec) { Activity(amplitudeMg = 50.0, frequencyHz = 0.9, noiseMg = 30.0, exertion = 0.85) }
 
     /** A stoppage during which the player stays on the ice. */
-    fun whistle(durationSec: Int): GameScript = addIceTime(durationSec) { Activity(noiseMg = random.nextDouble(10.0, 45.0), exertion = 0.4) }
+    fun whistle(durationSec: Int): GameScript =
+        addIceTime(durationSec) { Activity(noiseMg = random.nextDouble(10.0, 45.0), exertion = 0.4) }
 
     /** One second with impacts of about 3 g. */
     fun collide(): GameScript = addIceTime(1) { Activity(amplitudeMg = 3000.0, frequencyHz = 2.0, noiseMg = 1000.0, exertion = 1.0) }

@@ -9,6 +9,9 @@ import kotlin.math.ceil
 import kotlin.math.roundToInt
 import kotlin.math.roundToLong
 
+/** An arm swing raises the mean magnitude by this fraction of its amplitude. */
+private const val SWING_FRACTION = 0.3
+
 private const val HEART_RATE_LAG_SEC = 10
 private const val HEART_RATE_RISE_TIME_CONSTANT_SEC = 22.0
 private const val HEART_RATE_NOISE_BPM = 0.7
@@ -25,7 +28,7 @@ data class SensorOptions(
  * @property amplitudeMg peak of the periodic component, which repeats at [frequencyHz]
  * @property noiseMg standard deviation of the random component
  * @property exertion 0 at rest to 1 when skating hard; the heart rate follows it
- * @property isStriding whether the step sensor reports each cycle
+ * @property isStriding whether the arms swing, and the step sensor reports each cycle
  * @property isSensed false while all sensors are silent
  */
 internal data class Activity(
@@ -65,7 +68,8 @@ internal class SensorSimulator(
             val activity = activities[second]
             val phase = 2 * PI * (startCycleCounts[second] + activity.frequencyHz * fractionOfSecond)
             val waveform = StrictMath.sin(phase) + 0.25 * StrictMath.sin(2 * phase + 1)
-            val accelerationMg = activity.amplitudeMg * waveform + activity.noiseMg * random.nextGaussian()
+            val swing = if (activity.isStriding) SWING_FRACTION else 0.0
+            val accelerationMg = activity.amplitudeMg * (waveform + swing) + activity.noiseMg * random.nextGaussian()
             val timeMs = second * 1000L + (fractionOfSecond * 1000).roundToLong()
             SensorEvent.Acceleration(timeMs, abs(1 + accelerationMg / 1000) * GRAVITY_MPS2)
         }

@@ -14,22 +14,39 @@ private val STRIDE_LAGS = 6..25
 /** A cycle counts once the signal has passed this fraction of its mean deviation on both sides of the mean. */
 private const val CYCLE_HYSTERESIS = 0.4
 
+private const val STILL_MOTION_MG = 15.0
+
+/** The weight of each still second in the estimate of the sensor's bias. */
+private const val BIAS_SMOOTHING = 0.1
+
 internal const val MAX_CADENCE_SPM = 240
 
 /** The part of [Sample.motionMg] that lies in the frequency band of strides; 0 for an unrecorded second. */
 internal val Sample.strideMotionMg: Double get() = (motionMg ?: 0.0) * smoothnessPercent / 100
 
-/** Measures the last second of [windowMg]; regularity and cadence use the whole window. */
-internal fun measureMotion(windowMg: DoubleArray): Sample {
-    val strideBandMg = filterStrideBand(windowMg)
-    val motionMg = calculateMeanDeviation(windowMg.copyOfLastSecond())
-    val strideMotionMg = calculateMeanDeviation(strideBandMg.copyOfLastSecond())
-    return Sample(
-        motionMg = motionMg,
-        smoothnessPercent = if (motionMg > 0) convertToPercent(strideMotionMg / motionMg) else 0,
-        regularityPercent = convertToPercent(STRIDE_LAGS.maxOf { calculateAutocorrelation(strideBandMg, it) }),
-        cadenceSpm = measureCadenceSpm(strideBandMg),
-    )
+/** Calculates the motion features of a [Sample] from consecutive seconds of resampled acceleration. */
+internal class MotionMeter {
+    /** What a still wrist reads above gravity. An accelerometer's calibration is off by up to 3%, or 30 mg. */
+    private var sensorBiasMg = 0.0
+
+    /** Regularity and cadence use the whole of [windowMg]; the other features use its last second. */
+    fun measureLastSecond(windowMg: DoubleArray): Sample {
+        val secondMg = windowMg.copyOfLastSecond()
+        val strideBandMg = filterStrideBand(windowMg)
+        val motionMg = calculateMeanDeviation(secondMg)
+        if (motionMg < STILL_MOTION_MG) sensorBiasMg += BIAS_SMOOTHING * (secondMg.average() - sensorBiasMg)
+
+        // A gesture oscillates around gravity. An arm swing or a turn adds to it at a right angle, which raises the mean.
+        val swingMg = secondMg.average() - sensorBiasMg
+        val referenceMg = maxOf(motionMg, STILL_MOTION_MG)
+        return Sample(
+            motionMg = motionMg,
+            cadenceSpm = measureCadenceSpm(strideBandMg),
+            smoothnessPercent = convertToPercent(calculateMeanDeviation(strideBandMg.copyOfLastSecond()) / referenceMg),
+            regularityPercent = convertToPercent(STRIDE_LAGS.maxOf { calculateAutocorrelation(strideBandMg, it) }),
+            swingPercent = convertToPercent(swingMg / referenceMg),
+        )
+    }
 }
 
 /** Returns the low-passed signal with its mean removed. */
