@@ -16,6 +16,8 @@ const LONG_DURATION_MS = 10_000;
 interface ToastOptions {
   isError?: boolean;
   action?: { label: string; onPress: () => void };
+  /** A toast replaces a visible one with the same id. */
+  id?: string;
 }
 
 function Snackbar({ message, isError, action }: ToastOptions & { message: string }): ReactNode {
@@ -35,7 +37,7 @@ function Snackbar({ message, isError, action }: ToastOptions & { message: string
   );
 }
 
-export function showToast(message: string, { isError, action }: ToastOptions = {}): void {
+export function showToast(message: string, { isError, action, id }: ToastOptions = {}): void {
   const dismissingAction = action && {
     label: action.label,
     onPress: (): void => {
@@ -44,6 +46,7 @@ export function showToast(message: string, { isError, action }: ToastOptions = {
     },
   };
   const toastId = toast.custom(<Snackbar message={message} isError={isError} action={dismissingAction} />, {
+    id,
     duration: isError || action ? LONG_DURATION_MS : SHORT_DURATION_MS,
   });
 }
