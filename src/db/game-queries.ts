@@ -52,7 +52,12 @@ function matchSeason(seasonId: string | undefined): SQL | undefined {
   return seasonId === undefined ? undefined : eq(games.seasonId, seasonId);
 }
 
-function selectGames(database: Database, condition: SQL | undefined, limit: number, offset = 0): Game[] {
+export function selectGames(
+  database: Database,
+  condition: SQL | undefined,
+  limit: number,
+  offset = 0,
+): Game[] {
   return database
     .select({ ...RECORD_COLUMNS, summary: SUMMARY_COLUMNS, seasonName: seasons.name })
     .from(games)
