@@ -6,6 +6,7 @@ import { loadFonts } from '../src/ui/load-fonts';
 import { SPACING } from '../src/ui/tokens';
 import { useColors } from '../src/ui/use-colors';
 import { browserDatePicker } from './browser-date-picker';
+import { BrowserFileClient } from './browser-file-client';
 import { runCommand } from './commands/command-groups';
 import { DevPanel } from './dev-panel';
 import { createDevServices, DEFAULT_SCENARIO, SCENARIOS, type ScenarioName } from './scenarios';
@@ -27,7 +28,7 @@ function getScenarioFromUrl(): ScenarioName {
 async function createBrowserServices(): Promise<Services> {
   const services = await createDevServices(getScenarioFromUrl());
   window.runDevCommand = (label) => runCommand(services, label);
-  return { ...services, datePicker: browserDatePicker };
+  return { ...services, datePicker: browserDatePicker, files: new BrowserFileClient() };
 }
 
 /** An iframe gives the app a phone-sized window, so that its sheets and toasts stay inside the frame. */

@@ -3,6 +3,7 @@ import { useCallback, useState, type ReactNode } from 'react';
 import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { App } from '../src/root';
 import { AndroidDatePicker } from '../src/services/date-picker';
+import { expoFileClient } from '../src/services/expo-file-client';
 import { SPACING } from '../src/ui/tokens';
 import { useColors } from '../src/ui/use-colors';
 import type { FakeServices } from '../test/fakes/fake-services';
@@ -19,7 +20,11 @@ export function DevicePreview(): ReactNode {
   const createServices = useCallback(async () => {
     const createdServices = await createDevServices(scenarioName);
     setServices(createdServices);
-    return { ...createdServices, datePicker: new AndroidDatePicker(DateTimePickerAndroid) };
+    return {
+      ...createdServices,
+      files: expoFileClient,
+      datePicker: new AndroidDatePicker(DateTimePickerAndroid),
+    };
   }, [scenarioName]);
 
   return (

@@ -6,6 +6,7 @@ import WearDataLayer from '../../modules/wear-data-layer';
 import { migrateDatabase } from '../db/database';
 import { systemClock } from './clock';
 import { AndroidDatePicker } from './date-picker';
+import { expoFileClient } from './expo-file-client';
 import { deviceLifecycle } from './lifecycle';
 import { PlayBillingClient } from './play-billing-client';
 import type { Services } from './services';
@@ -18,6 +19,7 @@ export async function createDeviceServices(): Promise<Services> {
   return {
     database,
     clock: systemClock,
+    files: expoFileClient,
     lifecycle: deviceLifecycle,
     watch: WearDataLayer,
     billing: new PlayBillingClient(ExpoIap),

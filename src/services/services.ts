@@ -2,6 +2,7 @@ import type { Database } from '../db/database';
 import type { BillingClient } from './billing-client';
 import type { Clock } from './clock';
 import type { DatePicker } from './date-picker';
+import type { FileClient } from './file-client';
 import type { Lifecycle } from './lifecycle';
 import type { WatchClient } from './watch-client';
 
@@ -9,6 +10,7 @@ import type { WatchClient } from './watch-client';
 export interface Services {
   database: Database;
   clock: Clock;
+  files: FileClient;
   lifecycle: Lifecycle;
   watch: WatchClient;
   billing: BillingClient;

@@ -4,10 +4,12 @@ import type { Clock } from '../../src/services/clock';
 import type { Services } from '../../src/services/services';
 import { FakeBillingClient } from './fake-billing-client';
 import { FakeDatePicker } from './fake-date-picker';
+import { FakeFileClient } from './fake-file-client';
 import { FakeLifecycle } from './fake-lifecycle';
 import { FakeWatchClient } from './fake-watch-client';
 
 export interface FakeServices extends Services {
+  files: FakeFileClient;
   lifecycle: FakeLifecycle;
   watch: FakeWatchClient;
   billing: FakeBillingClient;
@@ -18,6 +20,7 @@ export function createFakeServices(database: Database, clock: Clock): FakeServic
   return {
     database,
     clock,
+    files: new FakeFileClient(),
     lifecycle: new FakeLifecycle(),
     watch: new FakeWatchClient(clock),
     billing: new FakeBillingClient(),
