@@ -5,6 +5,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Toaster } from 'sonner-native';
 import { useColors } from '../../ui/use-colors';
+import { FileTaskProvider } from '../file-task/file-task-provider';
 import { useEntitlementSync } from '../paywall/use-entitlement-sync';
 import { WatchSyncProvider } from '../watch-sync/watch-sync-provider';
 import { ScreenError } from './screen-error';
@@ -22,17 +23,19 @@ export function RootLayout(): ReactNode {
       <ThemeProvider value={theme}>
         <StatusBar style="auto" />
         <WatchSyncProvider>
-          <Stack screenOptions={{ headerShown: false }} unstable_screenErrorBoundary={ScreenError}>
-            <Stack.Screen name="(tabs)" />
-            <Stack.Screen
-              name="paywall"
-              options={{
-                presentation: 'transparentModal',
-                animation: 'none',
-                contentStyle: { backgroundColor: 'transparent' },
-              }}
-            />
-          </Stack>
+          <FileTaskProvider>
+            <Stack screenOptions={{ headerShown: false }} unstable_screenErrorBoundary={ScreenError}>
+              <Stack.Screen name="(tabs)" />
+              <Stack.Screen
+                name="paywall"
+                options={{
+                  presentation: 'transparentModal',
+                  animation: 'none',
+                  contentStyle: { backgroundColor: 'transparent' },
+                }}
+              />
+            </Stack>
+          </FileTaskProvider>
         </WatchSyncProvider>
         <Toaster position="bottom-center" offset={insets.bottom + TOAST_OFFSET} />
       </ThemeProvider>
