@@ -17,6 +17,7 @@ export interface Settings {
   entitlement: Entitlement | null;
   isOnboardingComplete: boolean;
   lastBackupAt: Instant | null;
+  backupReminderDismissedAt: Instant | null;
   /** Unreadable inbox messages that History no longer mentions. */
   dismissedMessageIds: string[];
 }
@@ -27,6 +28,7 @@ const DEFAULT_SETTINGS: Settings = {
   entitlement: null,
   isOnboardingComplete: false,
   lastBackupAt: null,
+  backupReminderDismissedAt: null,
   dismissedMessageIds: [],
 };
 

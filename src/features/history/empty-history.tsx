@@ -1,9 +1,12 @@
 import type { ReactNode } from 'react';
+import { Button } from '../../ui/button';
 import { EmptyState } from '../../ui/empty-state';
 import { RinkIllustration } from '../../ui/rink-illustration';
+import { useBackupImport } from '../backup/use-backup-import';
 import { WatchChip } from '../watch-sync/watch-chip';
 
 export function EmptyHistory(): ReactNode {
+  const { startImport } = useBackupImport();
   return (
     <EmptyState
       illustration={<RinkIllustration />}
@@ -11,6 +14,7 @@ export function EmptyHistory(): ReactNode {
       message="Tap Start before puck drop. Your shifts show up here after the game."
     >
       <WatchChip isDetailed />
+      <Button variant="text" label="Restore from a backup" onPress={startImport} />
     </EmptyState>
   );
 }

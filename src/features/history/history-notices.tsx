@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { BackupReminder } from '../backup/backup-reminder';
 import { LiveGameNotice } from '../watch-sync/live-game-notice';
 import { SyncProblemNotices } from '../watch-sync/sync-problem-notices';
 
@@ -7,6 +8,7 @@ export function HistoryNotices(): ReactNode {
     <>
       <LiveGameNotice />
       <SyncProblemNotices isDismissible />
+      <BackupReminder />
     </>
   );
 }
