@@ -56,7 +56,7 @@ function compileIfStale() {
   if (existsSync(sourceHashFile) && readFileSync(sourceHashFile, 'utf8') === sourceHash) return;
   console.error('Compiling the watch sources…');
   rmSync(sourceHashFile, { force: true });
-  runCommand('mvn', ['--batch-mode', '--quiet', 'process-classes'], {
+  runCommand('mvn', ['--batch-mode', '--quiet', '--projects', 'dev', '--also-make', 'process-classes'], {
     cwd: watchDirectory,
     // Maven's output goes to stderr, so that stdout holds only the program's output.
     stdio: ['ignore', process.stderr, process.stderr],
