@@ -27,6 +27,9 @@ inline fun <reified T> decodeJsonOrNull(json: String): T? =
         WatchJson.decodeFromString<T>(json)
     } catch (_: IllegalArgumentException) {
         null
+    } catch (_: IndexOutOfBoundsException) {
+        // kotlinx.serialization 1.8 throws this when the input ends inside a quoted number, such as a map key.
+        null
     }
 
 /** Reads only the version of a message or file, whose other keys depend on it. */
