@@ -9,7 +9,6 @@ import app.hockeyshifttracker.engine.journal.Journal
 import app.hockeyshifttracker.engine.journal.JournalHeader
 import app.hockeyshifttracker.engine.journal.readJournals
 import app.hockeyshifttracker.engine.model.MAX_GAME_DURATION_SEC
-import app.hockeyshifttracker.engine.ports.VibrationPattern
 import app.hockeyshifttracker.engine.ports.WatchPorts
 import app.hockeyshifttracker.engine.settings.Settings
 import app.hockeyshifttracker.engine.sync.Outbox
@@ -92,8 +91,7 @@ class GameRecorder internal constructor(
             val endReason = if (hasEnded) EndReason.PLAYER else session.findAutomaticEndReason()
             if (endReason == null) {
                 activeSession = session
-                // Dropped, because the previous process already played it.
-                takeDueAlert(session, publishLiveGame(session))
+                session.targetAlert.markAlerted(publishLiveGame(session))
             } else {
                 saveGame(session, endReason)
             }
@@ -134,17 +132,9 @@ class GameRecorder internal constructor(
     }
 
     private fun handleSecondsRecorded(session: GameSession) {
-        if (session != activeSession || session.isPaused) return
-        val pattern = takeDueAlert(session, publishLiveGame(session))
+        if (session.isPaused) return
+        val pattern = session.targetAlert.takeDuePattern(publishLiveGame(session), session.shifts.isAlertAllowed)
         if (pattern != null && settings.value.hapticOn) ports.vibrator.vibrate(pattern)
-    }
-
-    private fun takeDueAlert(
-        session: GameSession,
-        game: LiveGame,
-    ): VibrationPattern? {
-        if (!session.shifts.isAlertAllowed || game.latestShift == null || game.targetShiftSec == null) return null
-        return session.targetAlert.takeDuePattern(game.shifts.last(), game.latestShift.durationSec, game.targetShiftSec)
     }
 
     private fun publishLiveGame(session: GameSession): LiveGame =

@@ -91,7 +91,7 @@ internal class GameSession(
 
     /** Returns why the game must end now, or null. */
     fun findAutomaticEndReason(): EndReason? {
-        val lastActivitySec = shifts.intervals.lastOrNull()?.let { maxOf(it.endSec, resumedAtSec) }
+        val lastActivitySec = shifts.lastActiveSec?.let { maxOf(it, resumedAtSec) }
         return when {
             !isPaused && lastActivitySec != null && elapsedSec - lastActivitySec >= INACTIVITY_TIMEOUT_SEC -> EndReason.INACTIVITY_TIMEOUT
             elapsedSec >= MAX_GAME_DURATION_SEC -> EndReason.DURATION_LIMIT

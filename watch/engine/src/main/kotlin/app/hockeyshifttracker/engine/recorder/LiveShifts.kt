@@ -21,6 +21,9 @@ internal class LiveShifts(
     val isOnIce: Boolean get() = detection.currentShift?.isOnIce ?: false
     val isAlertAllowed: Boolean get() = detection.currentShift?.isAlertAllowed ?: false
 
+    /** The end of the last skating; null before the first shift. */
+    val lastActiveSec: Int? get() = detection.shifts.lastOrNull()?.endSec
+
     /** On ice, the current shift extends to the newest sample. */
     val intervals: List<Interval>
         get() {

@@ -5,31 +5,39 @@ import app.hockeyshifttracker.engine.ports.VibrationPattern
 
 private const val REMINDER_INTERVAL_SEC = 15
 
-/** Two pulses when a shift reaches the target, then one every 15 s of the shift timer. */
+/**
+ * Two pulses when a shift reaches the target, then one every 15 s of the shift timer. A target that passes during a
+ * stoppage is reported when play resumes; a reminder that does is dropped.
+ */
 internal class TargetAlert {
     private var alertedShift: Interval? = null
     private var nextReminderSec = 0
+    private var wasOnBench = false
 
-    /**
-     * Returns the pattern that is due, if any. Call it only for seconds in which the player is on ice: a target that
-     * passed since the last call is reported now, and a reminder that passed is dropped.
-     */
+    /** Returns the pattern to play in this second, if any. While [isAlertAllowed] is false, a due pattern is deferred. */
     fun takeDuePattern(
-        shift: Interval,
-        shiftTimerSec: Int,
-        targetShiftSec: Int,
+        game: LiveGame,
+        isAlertAllowed: Boolean,
     ): VibrationPattern? {
+        if (!game.isOnIce) wasOnBench = true
+        if (!game.isOnIce || !isAlertAllowed || game.latestShift?.targetHit != true) return null
         // Compared by overlap, because refinement may move the start of a shift.
-        val isAlerted = alertedShift?.let { shift.startSec < it.endSec } ?: false
+        val isAlerted = alertedShift?.let { game.latestShift.startSec < it.endSec } ?: false
         if (!isAlerted) {
-            if (shiftTimerSec < targetShiftSec) return null
-            alertedShift = shift
-            nextReminderSec = shiftTimerSec + REMINDER_INTERVAL_SEC
+            markAlerted(game)
             return VibrationPattern.TARGET_REACHED
         }
-        while (nextReminderSec < shiftTimerSec) nextReminderSec += REMINDER_INTERVAL_SEC
-        if (shiftTimerSec < nextReminderSec) return null
-        nextReminderSec += REMINDER_INTERVAL_SEC
-        return VibrationPattern.REMINDER
+        val isReminderDue = game.latestShift.durationSec >= nextReminderSec && !wasOnBench
+        while (nextReminderSec <= game.latestShift.durationSec) nextReminderSec += REMINDER_INTERVAL_SEC
+        wasOnBench = false
+        return if (isReminderDue) VibrationPattern.REMINDER else null
+    }
+
+    /** Records that the two pulses were played for the latest shift, if it has reached the target. */
+    fun markAlerted(game: LiveGame) {
+        val shift = game.latestShift?.takeIf { it.targetHit } ?: return
+        alertedShift = Interval(shift.startSec, shift.endSec)
+        nextReminderSec = shift.durationSec + REMINDER_INTERVAL_SEC
+        wasOnBench = false
     }
 }
