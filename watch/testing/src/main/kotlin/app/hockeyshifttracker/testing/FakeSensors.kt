@@ -5,23 +5,29 @@ import app.hockeyshifttracker.engine.ports.SensorListener
 import app.hockeyshifttracker.engine.ports.Sensors
 import app.hockeyshifttracker.engine.signal.SensorEventSink
 import app.hockeyshifttracker.testing.recording.Recording
+import kotlinx.coroutines.delay
 
 /** Delivers the events of a recording as virtual time passes. Events that occur while it is stopped are lost. */
 class FakeSensors(
     private val clock: Clock,
     private val getVirtualTimeMs: () -> Long,
 ) : Sensors {
-    private var listener: SensorListener? = null
     private var recording: Recording? = null
     private var recordingStartMs = 0L
     private var deliveredUntilMs = 0L
     private val bufferedHeartRates = mutableListOf<Pair<Long, Int>>()
+
+    /** Null while stopped. */
+    var listener: SensorListener? = null
+        private set
 
     /** The time between two batches of events. */
     var batchIntervalMs: Long = 200
 
     /** While true, heart rates wait for [flush], as they do on a watch whose screen is off. */
     var isHeartRateBuffered: Boolean = false
+
+    var flushLatencyMs: Long = 0
 
     val isStarted: Boolean get() = listener != null
 
@@ -46,6 +52,7 @@ class FakeSensors(
     }
 
     override suspend fun flush() {
+        delay(flushLatencyMs)
         deliverBatch()
         bufferedHeartRates.forEach { (monotonicMs, bpm) -> listener?.onHeartRate(monotonicMs, bpm) }
         bufferedHeartRates.clear()
