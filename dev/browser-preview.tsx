@@ -9,9 +9,17 @@ import { browserDatePicker } from './browser-date-picker';
 import { BrowserFileClient } from './browser-file-client';
 import { runCommand } from './commands/command-groups';
 import { DevPanel } from './dev-panel';
-import { createDevServices, DEFAULT_SCENARIO, SCENARIOS, type ScenarioName } from './scenarios';
+import {
+  createDevServices,
+  DEFAULT_SCENARIO,
+  SCENARIOS,
+  shareDevDatabaseFile,
+  type ScenarioName,
+} from './scenarios';
 
 const MIN_FRAMED_WIDTH = 760;
+
+const files = new BrowserFileClient();
 
 declare global {
   interface Window {
@@ -28,7 +36,7 @@ function getScenarioFromUrl(): ScenarioName {
 async function createBrowserServices(): Promise<Services> {
   const services = await createDevServices(getScenarioFromUrl());
   window.runDevCommand = (label) => runCommand(services, label);
-  return { ...services, datePicker: browserDatePicker, files: new BrowserFileClient() };
+  return { ...services, datePicker: browserDatePicker, files };
 }
 
 /** An iframe gives the app a phone-sized window, so that its sheets and toasts stay inside the frame. */
@@ -55,7 +63,11 @@ function PhoneFrame(): ReactNode {
 /** The app on fakes: beside the panel in a wide window, alone in a narrow one. */
 export function BrowserPreview(): ReactNode {
   const [isFramed] = useState(() => window.innerWidth >= MIN_FRAMED_WIDTH);
-  return isFramed ? <PhoneFrame /> : <App createServices={createBrowserServices} />;
+  return isFramed ? (
+    <PhoneFrame />
+  ) : (
+    <App createServices={createBrowserServices} shareDatabaseFile={() => shareDevDatabaseFile(files)} />
+  );
 }
 
 const styles = StyleSheet.create({

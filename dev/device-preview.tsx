@@ -9,7 +9,7 @@ import { useColors } from '../src/ui/use-colors';
 import type { FakeServices } from '../test/fakes/fake-services';
 import { runCommand } from './commands/command-groups';
 import { DevPanel } from './dev-panel';
-import { createDevServices, DEFAULT_SCENARIO } from './scenarios';
+import { createDevServices, DEFAULT_SCENARIO, shareDevDatabaseFile } from './scenarios';
 
 /** The app on fakes in a development build. A handle at the right edge opens the panel. */
 export function DevicePreview(): ReactNode {
@@ -29,7 +29,11 @@ export function DevicePreview(): ReactNode {
 
   return (
     <View style={styles.root}>
-      <App key={scenarioName} createServices={createServices} />
+      <App
+        key={scenarioName}
+        createServices={createServices}
+        shareDatabaseFile={() => shareDevDatabaseFile(expoFileClient)}
+      />
       <Pressable
         role="button"
         aria-label="Development panel"

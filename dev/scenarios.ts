@@ -9,6 +9,7 @@ import { getEndedAt } from '../src/domain/game';
 import type { Season } from '../src/domain/season';
 import type { GameMessage } from '../src/domain/watch-messages';
 import { systemClock } from '../src/services/clock';
+import type { FileClient } from '../src/services/file-client';
 import { createFakeServices, grantPro, type FakeServices } from '../test/fakes/fake-services';
 import { openDevDatabase } from './dev-database';
 import { getSeasonGameName, loadEngineGame } from './engine-games';
@@ -106,6 +107,12 @@ export const SCENARIOS = {
   '10-games': { label: '10 games', seed: (services) => createProPlayer(services, 10) },
   '100-games': { label: '100 games', seed: (services) => createProPlayer(services, 100) },
   '1000-games': { label: '1,000 games', seed: (services) => createProPlayer(services, 1000) },
+  'damaged-database': {
+    label: 'Damaged database',
+    seed: () => {
+      throw new Error('database disk image is malformed');
+    },
+  },
 } satisfies Record<string, { label: string; seed: (services: FakeServices) => void }>;
 
 export type ScenarioName = keyof typeof SCENARIOS;
@@ -116,4 +123,9 @@ export async function createDevServices(scenarioName: ScenarioName): Promise<Fak
   const services = createFakeServices(await openDevDatabase(), systemClock);
   services.database.transaction((database) => SCENARIOS[scenarioName].seed({ ...services, database }));
   return services;
+}
+
+/** The preview's database is in memory, so the recovery screen shares an empty file in its name. */
+export function shareDevDatabaseFile(files: FileClient): Promise<void> {
+  return files.createFile('shift-tracker.db', 'application/octet-stream').share();
 }

@@ -4,9 +4,9 @@ import { Startup, type StartupProps } from './features/shell/startup';
 
 const routes = require.context('./app');
 
-export function App({ createServices }: StartupProps): ReactNode {
+export function App(props: StartupProps): ReactNode {
   return (
-    <Startup createServices={createServices}>
+    <Startup {...props}>
       <ExpoRoot context={routes} />
     </Startup>
   );

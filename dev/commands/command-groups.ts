@@ -1,11 +1,13 @@
 import type { FakeServices } from '../../test/fakes/fake-services';
 import type { Commands } from './command';
+import { DATA_COMMANDS } from './data-commands';
 import { STORE_COMMANDS } from './store-commands';
 import { WATCH_COMMANDS } from './watch-commands';
 
 export const COMMAND_GROUPS: Record<string, Commands> = {
   Watch: WATCH_COMMANDS,
   Store: STORE_COMMANDS,
+  Database: DATA_COMMANDS,
 };
 
 export async function runCommand(services: FakeServices, label: string): Promise<void> {

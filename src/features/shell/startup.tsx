@@ -4,25 +4,47 @@ import type { Services } from '../../services/services';
 import { loadFonts } from '../../ui/load-fonts';
 import { useColors } from '../../ui/use-colors';
 import { AppProviders } from './app-providers';
+import { RecoveryScreen } from './recovery-screen';
 
 export interface StartupProps {
+  /** Rejects when the database cannot be opened or migrated. */
   createServices: () => Promise<Services>;
+  /** Shares a copy of the database file, without opening the database. */
+  shareDatabaseFile: () => Promise<void>;
 }
 
-/** Shows `children` once the fonts are loaded and the services are ready. */
-export function Startup({ createServices, children }: StartupProps & { children: ReactNode }): ReactNode {
+/** Shows `children` once the fonts are loaded and the services are ready, or the recovery screen. */
+export function Startup({
+  createServices,
+  shareDatabaseFile,
+  children,
+}: StartupProps & { children: ReactNode }): ReactNode {
   const colors = useColors();
-  const [services, setServices] = useState<Services>();
+  const [attemptCount, setAttemptCount] = useState(1);
+  const [result, setResult] = useState<PromiseSettledResult<Services> | null>(null);
   useEffect(() => {
-    void Promise.all([createServices(), loadFonts()]).then(([createdServices]) =>
-      setServices(createdServices),
-    );
-  }, [createServices]);
+    // If the fonts fail to load, the app runs with the system font.
+    void Promise.allSettled([createServices(), loadFonts()]).then(([services]) => setResult(services));
+  }, [createServices, attemptCount]);
 
-  if (services) return <AppProviders services={services}>{children}</AppProviders>;
+  function retryStartup(): void {
+    setResult(null);
+    setAttemptCount(attemptCount + 1);
+  }
+
+  if (result?.status === 'fulfilled') return <AppProviders services={result.value}>{children}</AppProviders>;
   return (
     <View style={[styles.screen, { backgroundColor: colors.background }]}>
-      <ActivityIndicator aria-label="Loading" size="large" color={colors.primary} />
+      {result ? (
+        <RecoveryScreen
+          error={result.reason}
+          hasRetried={attemptCount > 1}
+          onRetry={retryStartup}
+          shareDatabaseFile={shareDatabaseFile}
+        />
+      ) : (
+        <ActivityIndicator aria-label="Loading" size="large" color={colors.primary} />
+      )}
     </View>
   );
 }
