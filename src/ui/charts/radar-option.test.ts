@@ -1,4 +1,4 @@
-import { DARK_COLORS } from '../tokens';
+import { DARK_COLORS, FONTS } from '../tokens';
 import { createRadarOption, RADAR_HEIGHT } from './radar-option';
 import { renderChart } from './render-chart';
 
@@ -12,7 +12,7 @@ function flattenNodes(node) {
 }
 
 function renderRadar(...series) {
-  return flattenNodes(renderChart(createRadarOption(series, DARK_COLORS), 300, RADAR_HEIGHT).node);
+  return flattenNodes(renderChart(createRadarOption(series, DARK_COLORS, 100), 300, RADAR_HEIGHT).node);
 }
 
 const listTexts = (nodes) => nodes.filter(({ tag }) => tag === 'text').map(({ text }) => text);
@@ -26,16 +26,23 @@ test('renderChart returns an SVG tree with the five axis labels', () => {
   expect(listTexts(nodes)).toEqual(['Ice time', 'Speed', 'Distance', 'Heart rate', 'Pace']);
 });
 
+test('sets every label in the font of the app', () => {
+  const nodes = renderRadar({ axes: { ...FULL_AXES, pace: null }, color: 'effort' });
+
+  const fontFamilies = nodes.filter(({ tag }) => tag === 'text').map(({ attrs }) => attrs['font-family']);
+  expect(fontFamilies).toEqual(Array(6).fill(FONTS.regular));
+});
+
 test('draws a score of 50 halfway along its axis', () => {
   const nodes = renderRadar({ axes: { ...FULL_AXES, timeOnIce: 50 }, color: 'effort' });
 
-  expect(listDots(nodes)[0]).toMatchObject({ cx: 150, cy: 124 - 46 });
+  expect(listDots(nodes)[0]).toMatchObject({ cx: 150, cy: 128 - 50 });
 });
 
 test('draws a score of 0 at the centre', () => {
   const nodes = renderRadar({ axes: { ...FULL_AXES, heartRate: 0 }, color: 'effort' });
 
-  expect(listDots(nodes)[3]).toMatchObject({ cx: 150, cy: 124 });
+  expect(listDots(nodes)[3]).toMatchObject({ cx: 150, cy: 128 });
 });
 
 test('draws no dot and no edge for a null axis, and labels it', () => {

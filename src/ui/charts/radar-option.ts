@@ -2,9 +2,8 @@ import type { EChartsCoreOption } from 'echarts/core';
 import type { EffortAxes } from '../../domain/effort';
 import { FONTS, TYPOGRAPHY, type ColorName, type Colors } from '../tokens';
 
-export const RADAR_HEIGHT = 248;
-const RADIUS = 92;
-const CENTER_Y = 124;
+export const RADAR_HEIGHT = 240;
+const CENTER_Y = 128;
 
 /** Clockwise from the top. */
 const AXES: readonly { key: keyof EffortAxes; label: string }[] = [
@@ -23,19 +22,24 @@ export interface RadarSeries {
 
 type Point = [x: number, y: number];
 
-function calculateVertices(axes: EffortAxes, centerX: number): (Point | null)[] {
+interface Layout {
+  centerX: number;
+  radius: number;
+}
+
+function calculateVertices(axes: EffortAxes, { centerX, radius }: Layout): (Point | null)[] {
   return AXES.map(({ key }, index) => {
     const score = axes[key];
     if (score === null) return null;
     const angle = (2 * Math.PI * index) / AXES.length;
-    const distance = (RADIUS * score) / 100;
+    const distance = (radius * score) / 100;
     return [centerX + distance * Math.sin(angle), CENTER_Y - distance * Math.cos(angle)];
   });
 }
 
 /** Returns the area, edges and dots of `series`. A null axis has no dot and no edge to its neighbours. */
-function createShapes({ axes, color, isDashed }: RadarSeries, colors: Colors, centerX: number): object[] {
-  const vertices = calculateVertices(axes, centerX);
+function createShapes({ axes, color, isDashed }: RadarSeries, colors: Colors, layout: Layout): object[] {
+  const vertices = calculateVertices(axes, layout);
   const points = vertices.filter((vertex) => vertex !== null);
   const edges = vertices.flatMap((start, index) => {
     const end = vertices[(index + 1) % vertices.length];
@@ -56,21 +60,27 @@ function createShapes({ axes, color, isDashed }: RadarSeries, colors: Colors, ce
 /** Returns the axis label in echarts' rich text, with "no data" in the colour of a series that lacks it. */
 function createAxisName({ key, label }: (typeof AXES)[number], series: readonly RadarSeries[]): string {
   const [firstMissing, secondMissing] = series.filter(({ axes }) => axes[key] === null);
-  if (!firstMissing) return label;
-  return `${label}\n{${secondMissing ? 'textSecondary' : firstMissing.color}|no data}`;
+  // Unstyled rich text gets the `font` shorthand, which react-native-svg does not parse.
+  const name = `{textSecondary|${label}}`;
+  if (!firstMissing) return name;
+  return `${name}\n{${secondMissing ? 'textSecondary' : firstMissing.color}|no data}`;
 }
 
-export function createRadarOption(series: readonly RadarSeries[], colors: Colors): EChartsCoreOption {
+export function createRadarOption(
+  series: readonly RadarSeries[],
+  colors: Colors,
+  radius: number,
+): EChartsCoreOption {
   const font = { fontFamily: FONTS.regular, fontSize: TYPOGRAPHY.caption.fontSize, lineHeight: 16 };
   const rich = Object.fromEntries(Object.entries(colors).map(([name, color]) => [name, { ...font, color }]));
   return {
     radar: {
       center: ['50%', CENTER_Y],
-      radius: RADIUS,
+      radius,
       clockwise: true,
       splitNumber: 4,
       indicator: AXES.map((axis) => ({ name: createAxisName(axis, series), max: 100 })),
-      axisName: { ...font, color: colors.textSecondary, rich },
+      axisName: { rich },
       axisNameGap: 10,
       axisLine: { lineStyle: { color: colors.outline } },
       splitLine: { lineStyle: { color: colors.outline } },
@@ -84,8 +94,13 @@ export function createRadarOption(series: readonly RadarSeries[], colors: Colors
       data: [0],
       renderItem: (_params: unknown, api: { getWidth(): number }) => ({
         type: 'group',
-        children: createShapes(item, colors, api.getWidth() / 2),
+        children: createShapes(item, colors, { centerX: api.getWidth() / 2, radius }),
       }),
     })),
   };
+}
+
+/** Returns "Ice time 86, Speed 56, ..." for a chart's description. */
+export function describeAxes(axes: EffortAxes): string {
+  return AXES.map(({ key, label }) => `${label} ${axes[key]?.toFixed(0) ?? 'no data'}`).join(', ');
 }
