@@ -22,7 +22,7 @@ const RECORD_COLUMNS = {
   updatedAt: games.updatedAt,
 };
 
-const SUMMARY_COLUMNS = {
+export const SUMMARY_COLUMNS = {
   shiftCount: games.shiftCount,
   toiSec: games.toiSec,
   benchSec: games.benchSec,

@@ -6,6 +6,7 @@ import { listSeasons } from '../../db/season-repository';
 import { ListRow } from '../../ui/list';
 import { OptionRow } from '../../ui/option-row';
 import { Sheet } from '../../ui/sheet';
+import { formatSeasonCaption } from './season-labels';
 
 interface SeasonPickerSheetProps {
   title: string;
@@ -24,12 +25,17 @@ export function SeasonPickerSheet({
   onClose,
 }: SeasonPickerSheetProps): ReactNode {
   const seasons = useDatabaseQuery(['seasons'], listSeasons);
+  const options = [
+    { id: null, name: noSeasonLabel, caption: undefined },
+    ...seasons.map((season) => ({ ...season, caption: formatSeasonCaption(season) })),
+  ];
   return (
     <Sheet title={title} onClose={onClose}>
-      {[{ id: null, name: noSeasonLabel }, ...seasons].map(({ id, name }) => (
+      {options.map(({ id, name, caption }) => (
         <OptionRow
           key={String(id)}
           title={name}
+          subtitle={caption}
           isSelected={id === selectedSeasonId}
           onPress={() => {
             onClose();

@@ -1,0 +1,1 @@
+export { EditSeasonScreen as default } from '../../../features/seasons/edit-season-screen';

@@ -1,0 +1,1 @@
+export { SeasonGamesScreen as default } from '../../../features/seasons/season-games-screen';

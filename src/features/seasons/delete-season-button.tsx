@@ -1,0 +1,40 @@
+import Trash from 'lucide-react-native/icons/trash';
+import { useState, type ReactNode } from 'react';
+import { useDatabaseWrite } from '../../data/use-database';
+import { updateSeason } from '../../db/season-repository';
+import { ConfirmDialog } from '../../ui/confirm-dialog';
+import { IconButton } from '../../ui/icon-button';
+import { navigateBack } from '../../ui/navigate-back';
+import { showToast } from '../../ui/show-toast';
+import type { SeasonProps } from './season-gate';
+
+export function DeleteSeasonButton({ season }: SeasonProps): ReactNode {
+  const writeDatabase = useDatabaseWrite();
+  const [isConfirming, setIsConfirming] = useState(false);
+
+  function restoreSeason(): void {
+    writeDatabase((database, now) => updateSeason(database, season.id, { deletedAt: null }, now));
+  }
+
+  function deleteSeason(): void {
+    setIsConfirming(false);
+    if (!writeDatabase((database, now) => updateSeason(database, season.id, { deletedAt: now }, now))) return;
+    navigateBack();
+    showToast('Season deleted', { action: { label: 'Undo', onPress: restoreSeason } });
+  }
+
+  return (
+    <>
+      <IconButton icon={Trash} label="Delete season" onPress={() => setIsConfirming(true)} />
+      {isConfirming && (
+        <ConfirmDialog
+          title={`Delete “${season.name}”?`}
+          message="Its games stay in History, without a season."
+          confirmLabel="Delete"
+          onConfirm={deleteSeason}
+          onCancel={() => setIsConfirming(false)}
+        />
+      )}
+    </>
+  );
+}
