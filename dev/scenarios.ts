@@ -13,6 +13,7 @@ import type { FileClient } from '../src/services/file-client';
 import { createFakeServices, grantPro, type FakeServices } from '../test/fakes/fake-services';
 import { openDevDatabase } from './dev-database';
 import { getSeasonGameName, loadEngineGame } from './engine-games';
+import { addSeasonVariants } from './season-scenario';
 
 const OPPONENTS = ['Wolves', 'Ice Hawks', 'North Stars', 'Lumberjacks', 'Blizzard', 'Royals', 'Polar Bears'];
 const EDGE_CASE_GAMES = [
@@ -104,6 +105,18 @@ export const SCENARIOS = {
       addGames(services, EDGE_CASE_GAMES);
     },
   },
+  seasons: {
+    label: 'Several seasons',
+    seed: (services) => {
+      completeOnboarding(services);
+      grantPro(services);
+      addSeason(services, { id: 'winter', name: 'Winter League', type: 'regular' }, 42);
+      const seasonGames = Array.from({ length: 12 }, (_, index) => getSeasonGameName(index));
+      addGames(services, [...seasonGames, 'no-heart-rate', 'paused', 'two-hours']);
+      addSeasonVariants(services);
+    },
+  },
+  'pro-one-game': { label: 'Pro, one game', seed: (services) => createProPlayer(services, 1) },
   '10-games': { label: '10 games', seed: (services) => createProPlayer(services, 10) },
   '100-games': { label: '100 games', seed: (services) => createProPlayer(services, 100) },
   '1000-games': { label: '1,000 games', seed: (services) => createProPlayer(services, 1000) },

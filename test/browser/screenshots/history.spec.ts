@@ -22,6 +22,11 @@ captureScreenshots('history', {
     text: 'Show games from',
   },
   filtered: { scenario: 'pro', prepare: (page) => filterBySeason(page, 'Winter League'), text: 'vs Wolves' },
+  'filter-with-no-games': {
+    scenario: 'seasons',
+    prepare: (page) => filterBySeason(page, 'Playoffs'),
+    text: 'No games in this season',
+  },
   'game-in-progress': {
     scenario: 'pro',
     prepare: (page) => runCommand(page, 'Start a game'),
