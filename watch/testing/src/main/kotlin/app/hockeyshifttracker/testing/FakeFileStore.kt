@@ -6,9 +6,14 @@ import java.io.IOException
 
 class FakeFileStore : FileStore {
     private val contents = sortedMapOf<String, ByteArrayOutputStream>()
+    private var freedByteCount = 0
 
-    /** While true, [write] fails, and [append] fails after writing half of its content. */
+    /** While true, only the space of files deleted since is available. A failed [append] writes half of its content. */
     var isFull: Boolean = false
+        set(value) {
+            field = value
+            freedByteCount = 0
+        }
 
     override fun listNames(): List<String> = contents.keys.toList()
 
@@ -18,7 +23,7 @@ class FakeFileStore : FileStore {
         name: String,
         content: ByteArray,
     ) {
-        failIfFull(name)
+        allocateBytes(content.size)
         contents[name] = ByteArrayOutputStream().apply { write(content) }
     }
 
@@ -26,15 +31,20 @@ class FakeFileStore : FileStore {
         name: String,
         content: ByteArray,
     ) {
-        contents.getOrPut(name, ::ByteArrayOutputStream).write(content, 0, if (isFull) content.size / 2 else content.size)
-        failIfFull(name)
+        val file = contents.getOrPut(name, ::ByteArrayOutputStream)
+        val halfSize = content.size / 2
+        file.write(content, 0, halfSize)
+        allocateBytes(content.size)
+        file.write(content, halfSize, content.size - halfSize)
     }
 
     override fun delete(name: String) {
-        contents -= name
+        freedByteCount += contents.remove(name)?.size() ?: 0
     }
 
-    private fun failIfFull(name: String) {
-        if (isFull) throw IOException("$name: No space left on device")
+    private fun allocateBytes(byteCount: Int) {
+        if (!isFull) return
+        if (byteCount > freedByteCount) throw IOException("no space left on device for $byteCount bytes")
+        freedByteCount -= byteCount
     }
 }

@@ -6,8 +6,8 @@ import app.hockeyshifttracker.engine.messages.GameMessage
 import app.hockeyshifttracker.engine.model.encodeJson
 import app.hockeyshifttracker.engine.ports.FileStore
 import app.hockeyshifttracker.engine.ports.PhoneConnection
+import app.hockeyshifttracker.engine.storage.StorageReserve
 import app.hockeyshifttracker.engine.storage.readOrNull
-import app.hockeyshifttracker.engine.storage.tryWrite
 import kotlinx.coroutines.CoroutineScope
 import kotlinx.coroutines.channels.Channel
 import kotlinx.coroutines.flow.MutableStateFlow
@@ -25,13 +25,14 @@ class Outbox internal constructor(
     private val files: FileStore,
     private val phone: PhoneConnection,
 ) {
-    /** A message that is only in memory, because storage was full. */
+    /** A message that is only in memory, because storage was full and the reserve was used up. */
     private class UnwrittenMessage(
         val payload: ByteArray,
         val onPersisted: () -> Unit,
     )
 
     private val commands = CommandQueue(scope)
+    private val reserve = StorageReserve(files)
     private val sendRequests = Channel<Unit>(Channel.CONFLATED)
     private val unwrittenMessages = mutableMapOf<String, UnwrittenMessage>()
     private val mutablePendingGameIds = MutableStateFlow(listStoredGameIds())
@@ -44,6 +45,7 @@ class Outbox internal constructor(
                 writeMessage(gameId)
                 if (phone.isNearby()) sendGame(gameId)
             }
+            reserve.allocateIfMissing()
             pendingGameIds.value.isEmpty()
         }
 
@@ -79,7 +81,7 @@ class Outbox internal constructor(
 
     private fun writeMessage(gameId: String) {
         val message = unwrittenMessages[gameId] ?: return
-        if (files.tryWrite(getFileName(gameId), message.payload)) {
+        if (reserve.tryWrite(getFileName(gameId), message.payload)) {
             unwrittenMessages -= gameId
             message.onPersisted()
         }

@@ -164,7 +164,7 @@ class GameRecorderTest {
         watch.playScript { sit(30) }
         recorder.discard()
         assertEquals(RecorderState.Idle, recorder.state.value)
-        assertEquals(emptyList(), watch.files.listNames())
+        assertEquals(listOf("reserve.bin"), watch.files.listNames())
         assertEquals(emptyList(), watch.phone.games)
     }
 

@@ -20,6 +20,8 @@ import kotlin.test.assertTrue
 class RecoveryTest {
     private val watch = startGame()
 
+    private fun findJournalName() = watch.files.listNames().single { it.startsWith("journal-") }
+
     @Test
     fun `resumes with shifts 1 to 9 when the process is killed in shift 9`() {
         watch.playShifts(8)
@@ -139,7 +141,7 @@ class RecoveryTest {
     @Test
     fun `does not resume a game whose journal outlived End`() {
         watch.playShifts(1)
-        val journalName = watch.files.listNames().single()
+        val journalName = findJournalName()
         val journal = assertNotNull(watch.files.read(journalName))
         watch.engine.recorder.end()
         watch.files.write(journalName, journal)
@@ -151,7 +153,7 @@ class RecoveryTest {
     @Test
     fun `journals again after a half-written record`() {
         watch.playShifts(1)
-        watch.files.append(watch.files.listNames().single(), "{\"checkpoint\":{\"anch".encodeToByteArray())
+        watch.files.append(findJournalName(), "{\"checkpoint\":{\"anch".encodeToByteArray())
         watch.restartProcess()
         watch.playShifts(1)
         watch.restartProcess()

@@ -6,6 +6,8 @@ import app.hockeyshifttracker.engine.liveGame
 import app.hockeyshifttracker.engine.playScript
 import app.hockeyshifttracker.engine.playShifts
 import app.hockeyshifttracker.engine.startGame
+import app.hockeyshifttracker.engine.storage.RESERVE_FILE_NAME
+import app.hockeyshifttracker.testing.FakeWatch
 import kotlin.test.Test
 import kotlin.test.assertEquals
 import kotlin.test.assertFalse
@@ -19,6 +21,11 @@ class StorageFullTest {
             playShifts(2)
         }
 
+    private fun useUpReserve() {
+        watch.files.delete(RESERVE_FILE_NAME)
+        watch.files.isFull = true
+    }
+
     @Test
     fun `tells the player and goes on recording in memory`() {
         assertTrue(watch.liveGame.isStorageFull)
@@ -26,12 +33,28 @@ class StorageFullTest {
     }
 
     @Test
+    fun `keeps the whole game when it ends out of range and the process is killed`() {
+        watch.phone.isInRange = false
+        watch.engine.recorder.end()
+        watch.phone.isInRange = true
+        watch.restartProcess()
+        assertEquals(
+            3,
+            watch.phone.games
+                .single()
+                .shifts.size,
+        )
+    }
+
+    @Test
     fun `delivers the whole game from memory`() {
+        useUpReserve()
         assertEquals(3, watch.endGame().shifts.size)
     }
 
     @Test
     fun `does not resume the game once the phone has it`() {
+        useUpReserve()
         watch.engine.recorder.end()
         watch.restartProcess()
         assertEquals(RecorderState.Idle, watch.engine.recorder.state.value)
@@ -48,6 +71,7 @@ class StorageFullTest {
 
     @Test
     fun `writes the queued game when space becomes free`() {
+        useUpReserve()
         watch.phone.isInRange = false
         watch.engine.recorder.end()
         watch.files.isFull = false
@@ -64,6 +88,7 @@ class StorageFullTest {
 
     @Test
     fun `recovers the journaled part of an unsent game beside the next game`() {
+        useUpReserve()
         watch.phone.isInRange = false
         watch.engine.recorder.end()
         watch.files.isFull = false
@@ -82,8 +107,8 @@ class StorageFullTest {
 
     @Test
     fun `starts a game while storage is full`() {
-        watch.engine.recorder.end()
-        watch.engine.recorder.start()
-        assertTrue(watch.liveGame.isStorageFull)
+        val fullWatch = FakeWatch().apply { files.isFull = true }
+        fullWatch.engine.recorder.start()
+        assertTrue(fullWatch.liveGame.isStorageFull)
     }
 }

@@ -32,7 +32,7 @@ class OutboxTest {
     fun `deletes the message and the journal once the phone acknowledges`() {
         watch.recordShortGames(1)
         assertEquals(emptySet(), pendingGameIds)
-        assertEquals(listOf("recent-games.json"), watch.files.listNames())
+        assertEquals(listOf("recent-games.json", "reserve.bin"), watch.files.listNames())
     }
 
     @Test
