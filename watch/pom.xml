@@ -10,6 +10,7 @@
 
   <modules>
     <module>engine</module>
+    <module>ui</module>
     <module>dev</module>
     <module>../modules/wear-data-layer/inbox</module>
   </modules>
@@ -20,6 +21,9 @@
     <!-- Equal to Expo's Kotlin version: watch/app compiles the same sources in Expo's Gradle build. -->
     <kotlin.version>2.1.20</kotlin.version>
     <kotlin.compiler.jvmTarget>17</kotlin.compiler.jvmTarget>
+    <!-- The last release that resolves from Maven Central alone, and the Skiko release that it depends on. -->
+    <compose.version>1.5.12</compose.version>
+    <skiko.version>0.7.85.4</skiko.version>
     <coroutines.version>1.10.2</coroutines.version>
     <serialization.version>1.8.1</serialization.version>
     <!-- Fakes and the game generator. They depend on engine and engine's tests depend on them, so they are
