@@ -11,11 +11,31 @@
 
   <artifactId>dev</artifactId>
 
+  <properties>
+    <!-- Skia's native library. The profiles below select it for other hosts. -->
+    <skiko.target>linux-x64</skiko.target>
+  </properties>
+
   <dependencies>
     <dependency>
       <groupId>app.hockeyshifttracker</groupId>
       <artifactId>engine</artifactId>
       <version>${project.version}</version>
+    </dependency>
+    <dependency>
+      <groupId>app.hockeyshifttracker</groupId>
+      <artifactId>ui</artifactId>
+      <version>${project.version}</version>
+    </dependency>
+    <dependency>
+      <groupId>org.jetbrains.skiko</groupId>
+      <artifactId>skiko-awt-runtime-${skiko.target}</artifactId>
+      <version>${skiko.version}</version>
+    </dependency>
+    <dependency>
+      <groupId>org.jetbrains.compose.ui</groupId>
+      <artifactId>ui-test-junit4-desktop</artifactId>
+      <version>${compose.version}</version>
     </dependency>
     <dependency>
       <groupId>org.jetbrains.kotlinx</groupId>
@@ -29,6 +49,14 @@
       <plugin>
         <groupId>org.jetbrains.kotlin</groupId>
         <artifactId>kotlin-maven-plugin</artifactId>
+        <dependencies>
+          <!-- The compiler loads this plugin from its class path, together with the serialization plugin. -->
+          <dependency>
+            <groupId>org.jetbrains.kotlin</groupId>
+            <artifactId>kotlin-compose-compiler-plugin</artifactId>
+            <version>${kotlin.version}</version>
+          </dependency>
+        </dependencies>
         <executions>
           <execution>
             <id>compile</id>
@@ -57,6 +85,51 @@
           </execution>
         </executions>
       </plugin>
+      <plugin>
+        <artifactId>maven-surefire-plugin</artifactId>
+        <configuration>
+          <argLine>-Djava.awt.headless=true</argLine>
+        </configuration>
+      </plugin>
     </plugins>
   </build>
+
+  <profiles>
+    <profile>
+      <id>linux-arm64</id>
+      <activation>
+        <os><name>Linux</name><arch>aarch64</arch></os>
+      </activation>
+      <properties>
+        <skiko.target>linux-arm64</skiko.target>
+      </properties>
+    </profile>
+    <profile>
+      <id>macos-arm64</id>
+      <activation>
+        <os><family>mac</family><arch>aarch64</arch></os>
+      </activation>
+      <properties>
+        <skiko.target>macos-arm64</skiko.target>
+      </properties>
+    </profile>
+    <profile>
+      <id>macos-x64</id>
+      <activation>
+        <os><family>mac</family><arch>x86_64</arch></os>
+      </activation>
+      <properties>
+        <skiko.target>macos-x64</skiko.target>
+      </properties>
+    </profile>
+    <profile>
+      <id>windows-x64</id>
+      <activation>
+        <os><family>windows</family></os>
+      </activation>
+      <properties>
+        <skiko.target>windows-x64</skiko.target>
+      </properties>
+    </profile>
+  </profiles>
 </project>
