@@ -1,0 +1,111 @@
+import type { ReactNode } from 'react';
+import { useController, useWatch } from 'react-hook-form';
+import { StyleSheet, View, type TextInputProps } from 'react-native';
+import { EMPTY_PROFILE_VALUES, getMaxHeartRate, profileValuesSchema } from '../../domain/profile';
+import { SegmentedControl } from '../../ui/segmented-control';
+import { TextField } from '../../ui/text-field';
+import { SPACING } from '../../ui/tokens';
+import type { ProfileFormValues } from './profile-form-values';
+import { parseDecimal, UNIT_OPTIONS, WEIGHT_UNITS } from './profile-text';
+import { switchFormUnits, type ProfileForm } from './use-profile-form';
+
+const SEX_OPTIONS = [
+  { value: 'm', label: 'Male' },
+  { value: 'f', label: 'Female' },
+] as const;
+
+/** Keeps the label's line, so that the inches field is level with the feet field. */
+const BLANK_LABEL = '\u00A0';
+
+function getMaxHrPlaceholder(ageText: string): string {
+  const age = profileValuesSchema.shape.age.safeParse(parseDecimal(ageText)).data ?? null;
+  return String(getMaxHeartRate({ ...EMPTY_PROFILE_VALUES, age }) ?? '220 − age');
+}
+
+export function ProfileFields({ form }: { form: ProfileForm }): ReactNode {
+  const { control } = form;
+  const [units, ageText] = useWatch({ control, name: ['units', 'age'] });
+  const { field: sex } = useController({ control, name: 'sex' });
+  const isMetric = units === 'metric';
+
+  function getNextKeyProps(nextName: keyof ProfileFormValues): TextInputProps {
+    return {
+      returnKeyType: 'next',
+      submitBehavior: 'submit',
+      onSubmitEditing: () => form.setFocus(nextName),
+    };
+  }
+
+  return (
+    <View style={styles.fields}>
+      <SegmentedControl
+        label="Units"
+        options={UNIT_OPTIONS}
+        value={units}
+        onChange={(value) => switchFormUnits(form, value)}
+      />
+      <View style={styles.row}>
+        <View style={styles.cell}>
+          <TextField
+            control={control}
+            name="weight"
+            label="Weight"
+            unit={WEIGHT_UNITS[units]}
+            inputMode="decimal"
+            {...getNextKeyProps('age')}
+          />
+        </View>
+        <View style={styles.cell}>
+          <TextField
+            control={control}
+            name="age"
+            label="Age"
+            unit="years"
+            inputMode="numeric"
+            {...getNextKeyProps('height')}
+          />
+        </View>
+      </View>
+      <View style={styles.row}>
+        <View style={styles.cell}>
+          <TextField
+            control={control}
+            name="height"
+            label="Height"
+            unit={isMetric ? 'cm' : 'ft'}
+            inputMode={isMetric ? 'decimal' : 'numeric'}
+            {...(!isMetric && getNextKeyProps('inches'))}
+          />
+        </View>
+        {!isMetric && (
+          <View style={styles.cell}>
+            <TextField
+              control={control}
+              name="inches"
+              label={BLANK_LABEL}
+              aria-label="Height, in"
+              unit="in"
+              inputMode="decimal"
+            />
+          </View>
+        )}
+      </View>
+      <SegmentedControl label="Sex" options={SEX_OPTIONS} value={sex.value} onChange={sex.onChange} />
+      <TextField
+        control={control}
+        name="maxHr"
+        label="Max heart rate (optional)"
+        hint="Leave it empty to use 220 minus your age."
+        unit="bpm"
+        placeholder={getMaxHrPlaceholder(ageText)}
+        inputMode="numeric"
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fields: { gap: SPACING.lg },
+  row: { flexDirection: 'row', gap: SPACING.sm },
+  cell: { flex: 1 },
+});
