@@ -16,6 +16,8 @@ export interface Settings {
   /** Null on the free tier. */
   entitlement: Entitlement | null;
   isOnboardingComplete: boolean;
+  /** `revoked` is off because Health Connect withdrew the permission. */
+  healthSync: 'off' | 'on' | 'revoked';
   lastBackupAt: Instant | null;
   backupReminderDismissedAt: Instant | null;
   /** Unreadable inbox messages that History no longer mentions. */
@@ -27,6 +29,7 @@ const DEFAULT_SETTINGS: Settings = {
   preferences: DEFAULT_PREFERENCES,
   entitlement: null,
   isOnboardingComplete: false,
+  healthSync: 'off',
   lastBackupAt: null,
   backupReminderDismissedAt: null,
   dismissedMessageIds: [],

@@ -1,10 +1,12 @@
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import * as ExpoIap from 'expo-iap';
+import * as HealthConnect from 'react-native-health-connect';
 import WearDataLayer from '../../modules/wear-data-layer';
 import { systemClock } from './clock';
 import { AndroidDatePicker } from './date-picker';
 import { openDeviceDatabase } from './device-database';
 import { expoFileClient } from './expo-file-client';
+import { HealthConnectStore } from './health-connect-store';
 import { deviceLifecycle } from './lifecycle';
 import { PlayBillingClient } from './play-billing-client';
 import type { Services } from './services';
@@ -17,6 +19,7 @@ export async function createDeviceServices(): Promise<Services> {
     lifecycle: deviceLifecycle,
     watch: WearDataLayer,
     billing: new PlayBillingClient(ExpoIap),
+    health: new HealthConnectStore(HealthConnect, WearDataLayer),
     datePicker: new AndroidDatePicker(DateTimePickerAndroid),
   };
 }

@@ -3,6 +3,7 @@ import type { BillingClient } from './billing-client';
 import type { Clock } from './clock';
 import type { DatePicker } from './date-picker';
 import type { FileClient } from './file-client';
+import type { HealthStore } from './health-store';
 import type { Lifecycle } from './lifecycle';
 import type { WatchClient } from './watch-client';
 
@@ -14,5 +15,6 @@ export interface Services {
   lifecycle: Lifecycle;
   watch: WatchClient;
   billing: BillingClient;
+  health: HealthStore;
   datePicker: DatePicker;
 }

@@ -5,6 +5,7 @@ import type { Services } from '../../src/services/services';
 import { FakeBillingClient } from './fake-billing-client';
 import { FakeDatePicker } from './fake-date-picker';
 import { FakeFileClient } from './fake-file-client';
+import { FakeHealthStore } from './fake-health-store';
 import { FakeLifecycle } from './fake-lifecycle';
 import { FakeWatchClient } from './fake-watch-client';
 
@@ -13,6 +14,7 @@ export interface FakeServices extends Services {
   lifecycle: FakeLifecycle;
   watch: FakeWatchClient;
   billing: FakeBillingClient;
+  health: FakeHealthStore;
   datePicker: FakeDatePicker;
 }
 
@@ -24,6 +26,7 @@ export function createFakeServices(database: Database, clock: Clock): FakeServic
     lifecycle: new FakeLifecycle(),
     watch: new FakeWatchClient(clock),
     billing: new FakeBillingClient(),
+    health: new FakeHealthStore(clock),
     datePicker: new FakeDatePicker(),
   };
 }
