@@ -29,3 +29,8 @@ export async function pressButton(page, name) {
 export async function openTab(page, name) {
   await page.getByRole('tab', { name }).click();
 }
+
+/** Types into each text field that `textByLabel` names. */
+export async function fillFields(page, textByLabel) {
+  for (const [label, text] of Object.entries(textByLabel)) await page.getByLabel(label).fill(text);
+}

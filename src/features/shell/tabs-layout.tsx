@@ -1,9 +1,13 @@
+import { Redirect } from 'expo-router';
 import { Tabs } from 'expo-router/js-tabs';
 import type { ReactNode } from 'react';
+import { useSetting } from '../../data/use-setting';
+import { useHealthRationale } from '../health-sync/use-health-rationale';
 import { ScreenError } from './screen-error';
 import { TabBar, TABS } from './tab-bar';
 
-export function TabsLayout(): ReactNode {
+function AppTabs(): ReactNode {
+  useHealthRationale();
   return (
     <Tabs
       tabBar={(props) => <TabBar {...props} />}
@@ -15,4 +19,9 @@ export function TabsLayout(): ReactNode {
       ))}
     </Tabs>
   );
+}
+
+/** The tabs lie under every deep-linked screen, so redirecting here lets Back lead from any of them to onboarding. */
+export function TabsLayout(): ReactNode {
+  return useSetting('isOnboardingComplete') ? <AppTabs /> : <Redirect href="/onboarding" />;
 }

@@ -1,0 +1,1 @@
+export { PairingStepScreen as default } from '../../features/onboarding/pairing-step-screen';
