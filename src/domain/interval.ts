@@ -15,3 +15,23 @@ export function areIntervalsValid(intervals: readonly Interval[], durationSec: n
       startSec >= (intervals[index - 1]?.endSec ?? 0) && startSec < endSec && endSec <= durationSec,
   );
 }
+
+export function areIntervalsEqual(first: readonly Interval[], second: readonly Interval[]): boolean {
+  return (
+    first.length === second.length &&
+    first.every(({ startSec, endSec }, index) => {
+      return startSec === second[index]?.startSec && endSec === second[index].endSec;
+    })
+  );
+}
+
+/** Returns the elapsed seconds of `interval`, recorded or not. */
+export function getLengthSec({ startSec, endSec }: Interval): number {
+  return endSec - startSec;
+}
+
+/** Returns the index of the interval that contains `second` or is closest to it, or -1 when there is none. */
+export function findNearestIndex(intervals: readonly Interval[], second: number): number {
+  const distances = intervals.map(({ startSec, endSec }) => Math.max(startSec - second, second - endSec));
+  return distances.indexOf(Math.min(...distances));
+}
