@@ -3,7 +3,7 @@ import { calculateDistanceM, countRecordedSeconds, getHeartRate, type Samples } 
 
 /** Heart rate lags effort, so its peak often comes just after the player sits down. */
 const PEAK_SEARCH_SEC = 20;
-const RECOVERY_WINDOW_SEC = 60;
+export const RECOVERY_WINDOW_SEC = 60;
 const KMH_PER_MPS = 3.6;
 
 export interface Shift extends Interval {

@@ -2,7 +2,7 @@ import { calculateMean } from './statistics';
 
 export const TREND_WINDOW_SIZE = 3;
 export const MIN_TREND_GAME_COUNT = TREND_WINDOW_SIZE + 1;
-const STEADY_LIMIT_PERCENT = 5;
+export const STEADY_LIMIT_PERCENT = 5;
 /** Removes floating-point error, which would put a change of exactly 5% on either side of the limit. */
 const PERCENT_FRACTION_DIGITS = 9;
 
