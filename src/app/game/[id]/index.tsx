@@ -1,0 +1,1 @@
+export { GameDetailScreen as default } from '../../../features/game-detail/game-detail-screen';

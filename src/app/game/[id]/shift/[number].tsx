@@ -1,0 +1,1 @@
+export { AdjustShiftScreen as default } from '../../../../features/corrections/adjust-shift-screen';

@@ -1,0 +1,1 @@
+export { AddShiftScreen as default } from '../../../../features/corrections/add-shift-screen';

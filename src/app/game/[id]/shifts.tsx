@@ -1,0 +1,1 @@
+export { ShiftListScreen as default } from '../../../features/game-detail/shift-list-screen';

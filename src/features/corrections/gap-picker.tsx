@@ -1,0 +1,94 @@
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { useMemo, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { findNearestIndex, type Interval } from '../../domain/interval';
+import { createShiftAt, suggestMissedShift } from '../../domain/shift-bounds';
+import { Card } from '../../ui/card';
+import { TimelineChart } from '../../ui/charts/timeline-chart';
+import { TimelineSelection } from '../../ui/charts/timeline-selection';
+import { IconButton } from '../../ui/icon-button';
+import { Text } from '../../ui/text';
+import { SPACING } from '../../ui/tokens';
+import type { GameDetail } from '../game-detail/game-gate';
+
+interface GapPickerProps {
+  detail: GameDetail;
+  gaps: readonly Interval[];
+  gapIndex: number;
+  interval: Interval;
+  onChange: (interval: Interval) => void;
+}
+
+function describePosition(shifts: readonly Interval[], interval: Interval): string {
+  const earlierCount = shifts.filter((shift) => shift.endSec <= interval.startSec).length;
+  if (shifts.length === 0) return 'Your first shift';
+  if (earlierCount === 0) return 'Before shift 1';
+  if (earlierCount === shifts.length) return `After shift ${earlierCount}`;
+  return `Between shifts ${earlierCount} and ${earlierCount + 1}`;
+}
+
+/** The whole game, for moving a new shift to another gap. */
+export function GapPicker({
+  detail: { game, samples, shifts },
+  gaps,
+  gapIndex,
+  interval,
+  onChange,
+}: GapPickerProps): ReactNode {
+  const range = useMemo(() => ({ startSec: 0, endSec: game.durationSec }), [game.durationSec]);
+
+  function selectGap(index: number): void {
+    onChange(suggestMissedShift(samples, gaps.slice(index, index + 1)));
+  }
+
+  function moveShiftTo(second: number): void {
+    const gap = gaps[findNearestIndex(gaps, second)];
+    if (gap) onChange(createShiftAt(second, gap));
+  }
+
+  return (
+    <Card style={styles.card}>
+      <View style={styles.header}>
+        <IconButton
+          icon={ChevronLeft}
+          label="Previous gap"
+          isDisabled={gapIndex === 0}
+          onPress={() => selectGap(gapIndex - 1)}
+        />
+        <View accessible aria-live="polite" style={styles.title}>
+          <Text variant="button" isCentered>
+            {describePosition(shifts, interval)}
+          </Text>
+          <Text variant="caption" isCentered>
+            Tap the strip to move it
+          </Text>
+        </View>
+        <IconButton
+          icon={ChevronRight}
+          label="Next gap"
+          isDisabled={gapIndex === gaps.length - 1}
+          onPress={() => selectGap(gapIndex + 1)}
+        />
+      </View>
+      <TimelineChart
+        testID="gap-picker"
+        samples={samples}
+        shifts={shifts}
+        range={range}
+        isMotionShown
+        plotHeight={0}
+        description="The shifts of the whole game."
+        onTap={moveShiftTo}
+      >
+        <TimelineSelection interval={interval} range={range} />
+      </TimelineChart>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { paddingVertical: SPACING.sm, gap: SPACING.sm },
+  header: { flexDirection: 'row', alignItems: 'center', marginHorizontal: -SPACING.md },
+  title: { flex: 1 },
+});
