@@ -2,17 +2,21 @@ package app.hockeyshifttracker.engine.detection
 
 import app.hockeyshifttracker.engine.model.Sample
 import app.hockeyshifttracker.engine.signal.strideMotionMg
+import kotlin.math.roundToInt
 
 // Evidence is a score per second, scaled like log odds: positive favours ice and negative favours the bench.
 
 /** The stride motion that is neutral evidence for a typical player: between a glide and a stride. */
-internal const val DEFAULT_THRESHOLD_MG = 65.0
+private const val DEFAULT_THRESHOLD_MG = 65.0
 
 /** The stride motion of a typical player's hard skating. */
 private const val TYPICAL_LEVEL_MG = 200.0
 
 /** A player who has not skated yet has only bench motion, which must not pull the threshold down to itself. */
-private const val MIN_LEVEL_MG = 100.0
+private const val MIN_LEVEL_MG = 100
+
+/** Nobody sustains more; only collisions exceed it. */
+private const val MAX_LEVEL_MG = 1_500
 
 /** Hard skating fills about 5% of a game or more, and collisions far less, so they cannot move this percentile. */
 private const val LEVEL_PERCENTILE = 95
@@ -33,8 +37,9 @@ private const val MAX_EVIDENCE = 2.0
 
 /** The neutral stride motion for the player who produced [samples]. */
 internal fun calculateThresholdMg(samples: List<Sample>): Double {
-    val strideMotionsMg = samples.filter { it.isRecorded }.map { it.strideMotionMg }
-    val levelMg = calculatePercentile(strideMotionsMg, LEVEL_PERCENTILE) ?: return DEFAULT_THRESHOLD_MG
+    val histogram = Histogram(MAX_LEVEL_MG)
+    for (sample in samples) if (sample.isRecorded) histogram.addValue(sample.strideMotionMg.roundToInt())
+    val levelMg = histogram.findPercentile(LEVEL_PERCENTILE) ?: return DEFAULT_THRESHOLD_MG
     return DEFAULT_THRESHOLD_MG * StrictMath.pow(maxOf(levelMg, MIN_LEVEL_MG) / TYPICAL_LEVEL_MG, LEVEL_EXPONENT)
 }
 

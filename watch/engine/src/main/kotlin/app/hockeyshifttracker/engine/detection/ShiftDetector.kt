@@ -26,7 +26,7 @@ private const val START_TOLERANCE_SEC = 2
 class ShiftDetector {
     private var rule = LiveRule()
     private val search = ShiftSearch()
-    private var thresholdMg = DEFAULT_THRESHOLD_MG
+    private var thresholdMg = calculateThresholdMg(emptyList())
     private var intensity = 0.0
     private var completedShifts = emptyList<Interval>()
     private var currentShift: CurrentShift? = null

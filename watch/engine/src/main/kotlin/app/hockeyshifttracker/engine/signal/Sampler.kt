@@ -8,7 +8,7 @@ private const val MIN_STRIDE_MOTION_MG = 25.0
 
 private const val MAX_HELD_SEC = 3
 private const val HEART_RATE_LIFETIME_SEC = 5
-private val VALID_HEART_RATES_BPM = 30..230
+internal val VALID_HEART_RATES_BPM = 30..230
 
 /**
  * Turns raw sensor events into one [Sample] per second. The samples depend on the events' timestamps only, not on

@@ -2,6 +2,7 @@ package app.hockeyshifttracker.engine.detection
 
 import app.hockeyshifttracker.engine.model.Interval
 import app.hockeyshifttracker.engine.model.Sample
+import app.hockeyshifttracker.testing.generator.GameOptions
 import app.hockeyshifttracker.testing.generator.GameScript
 import app.hockeyshifttracker.testing.generator.Player
 import app.hockeyshifttracker.testing.generator.SensorOptions
@@ -185,5 +186,38 @@ class RefinementTest {
     @Test
     fun `ends the last shift with the samples when the game ends on the ice`() {
         assertShiftsMatch(listOf(Interval(20, 50)), GameScript().sit(20).skate(30).refine())
+    }
+
+    @Test
+    fun `adapts to a player whose every movement is three times as strong`() {
+        val game = generateGame(seed = 2, GameOptions(sensors = SensorOptions(hasHeartRate = false)))
+
+        val samples = game.recording.toSamples().map { it.copy(motionMg = it.motionMg?.times(3)) }
+
+        assertShiftsMatch(game.shifts, refineShifts(samples), toleranceSec = 3)
+    }
+
+    @Test
+    fun `a rising heart rate confirms a shift whose motion alone is too weak`() {
+        val samples =
+            GameScript()
+                .sit(120)
+                .skate(50)
+                .sit(180)
+                .toSamples()
+        val neutralSecond = Sample(motionMg = 40.0, smoothnessPercent = 100, regularityPercent = 50)
+        val weakSamples =
+            samples.mapIndexed { second, sample ->
+                if (second in
+                    120 until 170
+                ) {
+                    neutralSecond.copy(heartRateBpm = sample.heartRateBpm)
+                } else {
+                    sample
+                }
+            }
+
+        assertEquals(emptyList(), refineShifts(weakSamples.map { it.copy(heartRateBpm = null) }))
+        assertShiftsMatch(listOf(Interval(120, 170)), refineShifts(weakSamples), toleranceSec = 5)
     }
 }
