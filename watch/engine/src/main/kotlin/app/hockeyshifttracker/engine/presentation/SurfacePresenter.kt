@@ -2,11 +2,13 @@ package app.hockeyshifttracker.engine.presentation
 
 import app.hockeyshifttracker.engine.WatchEngine
 import app.hockeyshifttracker.engine.recorder.LiveGame
+import app.hockeyshifttracker.engine.recorder.RecorderState
 import kotlinx.coroutines.CoroutineScope
 import kotlinx.coroutines.flow.SharingStarted
 import kotlinx.coroutines.flow.StateFlow
 import kotlinx.coroutines.flow.map
 import kotlinx.coroutines.flow.stateIn
+import kotlin.math.roundToInt
 
 internal const val APP_NAME = "Shift Tracker"
 
@@ -24,7 +26,21 @@ class SurfacePresenter(
     val ongoingActivity: StateFlow<OngoingActivityContent?> = observeContent(::createOngoingActivityContent)
 
     private fun <T> observeContent(createContent: (EngineSnapshot) -> T): StateFlow<T> =
-        engine.observeSnapshots().map(createContent).stateIn(scope, SharingStarted.Eagerly, createContent(engine.takeSnapshot()))
+        engine
+            .observeSnapshots()
+            .map { createContent(alignWithWallClock(it)) }
+            .stateIn(scope, SharingStarted.Eagerly, createContent(alignWithWallClock(engine.takeSnapshot())))
+
+    /**
+     * The system runs the timers on the wall clock, so a change of that clock during a game must move their start.
+     * Rounding to minutes ignores the latency of the sensors.
+     */
+    private fun alignWithWallClock(snapshot: EngineSnapshot): EngineSnapshot {
+        val game = snapshot.activeGame ?: return snapshot
+        val offsetSec = engine.clock.wallTime.epochSecond - game.startedAt.epochSecond - game.elapsedSec
+        val startedAt = game.startedAt.plusSeconds((offsetSec / 60.0).roundToInt() * 60L)
+        return snapshot.copy(recorderState = RecorderState.Active(game.copy(startedAt = startedAt)))
+    }
 }
 
 fun createQuickStartTileContent(snapshot: EngineSnapshot): QuickStartTileContent {

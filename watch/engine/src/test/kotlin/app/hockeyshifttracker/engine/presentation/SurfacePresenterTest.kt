@@ -101,6 +101,17 @@ class SurfacePresenterTest : PresenterFixture() {
     }
 
     @Test
+    fun `the complication's timer follows a jump of the wall clock`() {
+        startGame()
+        val timerStartEpochMs = assertNotNull(complication.timerStartEpochMs)
+
+        watch.clock.shiftWallTime(3_600_000)
+        watch.play(GameScript().sit(2).build().recording)
+
+        assertEquals(timerStartEpochMs + 3_600_000, complication.timerStartEpochMs)
+    }
+
+    @Test
     fun `the complication is full once the shift reaches the target`() {
         startGame(GameScript().sit(10).skate(60))
 
