@@ -6,24 +6,21 @@ import androidx.compose.runtime.collectAsState
 import androidx.compose.runtime.getValue
 import androidx.compose.runtime.remember
 import androidx.compose.ui.Modifier
-import app.hockeyshifttracker.engine.ports.Clock
 import app.hockeyshifttracker.engine.presentation.WatchAction
 import app.hockeyshifttracker.engine.presentation.WatchPresenter
 import app.hockeyshifttracker.ui.AmbientScreen
 import app.hockeyshifttracker.ui.WatchScreen
-import java.time.ZoneOffset
-import java.time.format.DateTimeFormatter
 
 /** The desktop's counterpart of the Wear OS activity: the current screen, with a swipe to go back. */
 @Composable
 fun DesktopActivity(
     presenter: WatchPresenter,
-    clock: Clock,
+    getTimeText: () -> String,
     isAmbient: Boolean = false,
 ) {
     val state by presenter.state.collectAsState()
     val goBack = { presenter.dispatch(WatchAction.Back) }
-    val containers = remember(presenter) { DesktopContainers({ formatTimeOfDay(clock) }, goBack) }
+    val containers = remember(presenter) { DesktopContainers(getTimeText, goBack) }
     if (isAmbient) {
         AmbientScreen(state.ambient, DESKTOP_FONTS, containers)
     } else {
@@ -32,6 +29,3 @@ fun DesktopActivity(
         }
     }
 }
-
-fun formatTimeOfDay(clock: Clock): String =
-    DateTimeFormatter.ofPattern("HH:mm").format(clock.wallTime.atOffset(ZoneOffset.ofTotalSeconds(clock.utcOffsetMin * 60)))

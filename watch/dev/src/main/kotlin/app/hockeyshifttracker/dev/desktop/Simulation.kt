@@ -11,10 +11,13 @@ import app.hockeyshifttracker.engine.recorder.RecorderState
 import app.hockeyshifttracker.testing.FakeWatch
 import app.hockeyshifttracker.testing.generator.GameScript
 import app.hockeyshifttracker.testing.recording.Recording
+import app.hockeyshifttracker.testing.recording.SensorEvent
 import kotlinx.coroutines.CoroutineScope
 import kotlinx.coroutines.delay
 import kotlinx.coroutines.launch
 import java.time.Instant
+import java.time.ZoneOffset
+import java.time.format.DateTimeFormatter
 
 private const val API_LEVEL = 36
 private const val FRAME_INTERVAL_MS = 100L
@@ -40,7 +43,7 @@ class Simulation(
     isPhoneInRange: Boolean,
     private val scope: CoroutineScope,
 ) {
-    val watch = FakeWatch()
+    private val watch = FakeWatch()
     var speed by mutableStateOf(initialSpeed)
     var view by mutableStateOf(WatchView.APP)
         private set
@@ -70,6 +73,15 @@ class Simulation(
         }
     }
 
+    fun formatTimeOfDay(): String =
+        DateTimeFormatter.ofPattern("HH:mm").format(
+            now.atOffset(
+                ZoneOffset.ofTotalSeconds(
+                    watch.clock.utcOffsetMin * 60,
+                ),
+            ),
+        )
+
     fun showView(newView: WatchView) {
         view = newView
         if (newView == WatchView.AMBIENT) presenter.dispatch(WatchAction.ShowActiveGame)
@@ -96,7 +108,8 @@ class Simulation(
     }
 
     private fun loadRecording(newRecording: Recording) {
-        watch.load(newRecording)
+        val permittedEvents = newRecording.events.filter { arePermissionsGranted || it is SensorEvent.Acceleration }
+        watch.load(Recording(permittedEvents))
         remainingRecordingMs = newRecording.durationMs
     }
 

@@ -44,6 +44,8 @@ fun SimulationWindow(simulation: Simulation) {
             Box(
                 Modifier
                     .background(bezelColor, CircleShape)
+                    .padding(6.dp)
+                    .background(WatchColors.background, CircleShape)
                     .padding(10.dp)
                     .size(384.dp)
                     .clip(CircleShape),
@@ -66,14 +68,23 @@ fun SimulationWindow(simulation: Simulation) {
 @Composable
 private fun WatchDisplay(simulation: Simulation) {
     val surfaces = simulation.surfaces
-    val clock = simulation.watch.clock
     when (simulation.view) {
-        WatchView.APP, WatchView.AMBIENT -> DesktopActivity(simulation.presenter, clock, simulation.view == WatchView.AMBIENT)
+        WatchView.APP, WatchView.AMBIENT ->
+            DesktopActivity(
+                simulation.presenter,
+                simulation::formatTimeOfDay,
+                simulation.view == WatchView.AMBIENT,
+            )
         WatchView.QUICK_START_TILE ->
             QuickStartTilePreview(surfaces.quickStartTile.collectAsState().value) { simulation.openApp(WatchAction.Start) }
         WatchView.SUMMARY_TILE ->
             SummaryTilePreview(surfaces.summaryTile.collectAsState().value) { simulation.openApp(WatchAction.OpenLastGame) }
-        WatchView.WATCH_FACE -> ComplicationsPreview(surfaces.complication.collectAsState().value, formatTimeOfDay(clock), simulation.now)
+        WatchView.WATCH_FACE ->
+            ComplicationsPreview(
+                surfaces.complication.collectAsState().value,
+                simulation.formatTimeOfDay(),
+                simulation.now,
+            )
     }
 }
 

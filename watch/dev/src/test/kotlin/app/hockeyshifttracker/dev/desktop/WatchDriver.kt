@@ -116,7 +116,7 @@ fun runWatchTest(block: WatchDriver.() -> Unit) {
 
     fun createPresenter() = WatchPresenter(watch.engine, PermissionChecker(apiLevel = 36) { true }, watch.scope)
     var presenter by mutableStateOf(createPresenter())
-    runOnDisplay(DISPLAYS.first(), content = { key(presenter) { DesktopActivity(presenter, watch.clock) } }) {
+    runOnDisplay(DISPLAYS.first(), content = { key(presenter) { DesktopActivity(presenter, getTimeText = { "20:15" }) } }) {
         WatchDriver(this, watch, openActivity = { createPresenter().also { presenter = it } }).block()
     }
 }

@@ -27,6 +27,7 @@ import app.hockeyshifttracker.ui.WatchColors
 
 /** The height of Barlow's digits as a fraction of the font size. */
 private const val DIGIT_HEIGHT_RATIO = 0.7f
+private const val TABULAR_DIGITS = "tnum"
 
 enum class LabelStyle(
     val fontSize: TextUnit,
@@ -52,6 +53,7 @@ fun Label(
             fontSize = style.fontSize,
             fontWeight = style.fontWeight,
             fontFamily = LocalWatchFonts.current.text,
+            fontFeatureSettings = TABULAR_DIGITS,
             textAlign = textAlign,
         )
     BasicText(text, modifier, textStyle)
@@ -96,7 +98,7 @@ fun Numerals(
             fontSize = with(LocalDensity.current) { fontSize.toSp() },
             fontWeight = FontWeight.SemiBold,
             fontFamily = fonts.numerals,
-            fontFeatureSettings = "tnum",
+            fontFeatureSettings = TABULAR_DIGITS,
         )
     BasicText(text, modifier.heightAboveBaseline(fontSize * DIGIT_HEIGHT_RATIO), style, maxLines = 1)
 }
