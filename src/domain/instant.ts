@@ -5,7 +5,9 @@ export type Instant = string;
 
 export const EPOCH: Instant = new Date(0).toISOString();
 
-export const instantSchema = z.iso.datetime().transform((value): Instant => new Date(value).toISOString());
+export const instantSchema = z.iso
+  .datetime({ offset: true })
+  .transform((value): Instant => new Date(value).toISOString());
 
 export function addMilliseconds(instant: Instant, offsetMs: number): Instant {
   return new Date(Date.parse(instant) + offsetMs).toISOString();

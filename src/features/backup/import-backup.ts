@@ -41,9 +41,9 @@ function validate<Value>(schema: z.ZodType<Value>, json: unknown, path: Property
 }
 
 function validateBackup(json: unknown): Backup {
-  const header = backupHeaderSchema.safeParse(json);
-  if (!header.success) throw new BackupError('not-a-backup');
-  if (header.data.version > BACKUP_VERSION) throw new BackupError('newer-version');
+  if (!backupHeaderSchema.pick({ format: true }).safeParse(json).success)
+    throw new BackupError('not-a-backup');
+  if (validate(backupHeaderSchema, json).version > BACKUP_VERSION) throw new BackupError('newer-version');
   return validate(backupSchema, json);
 }
 

@@ -38,6 +38,7 @@ test.each([
   ['CRLF line endings', () => text.replaceAll('\n', '\r\n')],
   ['indentation', () => JSON.stringify(JSON.parse(text), null, 4)],
   ['reversed keys', () => JSON.stringify(Object.fromEntries(Object.entries(JSON.parse(text)).reverse()))],
+  ['UTC offsets', () => text.replaceAll('T19:15:00.000Z', 'T20:15:00+01:00')],
   ['an unknown key', () => editBackup((backup) => (backup.comment = [{ author: 'me' }]))],
 ])('imports a backup saved again with %s as the original', async (_, getText) => {
   await importText(phone, getText());
@@ -84,6 +85,7 @@ test.each([
   ['games[0].seasonId', (backup) => (backup.seasons = [])],
   ['games', (backup) => backup.games.push(backup.games[0])],
   ['seasons', (backup) => backup.seasons.push(backup.seasons[0])],
+  ['version', (backup) => (backup.version = '1')],
   ['profile.weightKg', (backup) => (backup.profile.weightKg = -1)],
 ])('names %s as the invalid value', async (path, edit) => {
   await expect(importText(phone, editBackup(edit))).rejects.toMatchObject({ problem: 'damaged', path });
