@@ -5,8 +5,9 @@ import type { ReactNode } from 'react';
 import { Button } from '../../ui/button';
 import { EmptyState } from '../../ui/empty-state';
 import { StackScreen } from '../../ui/stack-screen';
+import { TabScreen } from '../../ui/tab-screen';
 
-export function ScreenError({ retry }: ErrorBoundaryProps): ReactNode {
+function ErrorMessage({ retry }: ErrorBoundaryProps): ReactNode {
   const queryClient = useQueryClient();
 
   function retryScreen(): void {
@@ -15,14 +16,29 @@ export function ScreenError({ retry }: ErrorBoundaryProps): ReactNode {
   }
 
   return (
+    <EmptyState
+      icon={TriangleAlert}
+      title="This screen did not load"
+      message="Your games are safe. Try again."
+    >
+      <Button label="Try again" onPress={retryScreen} />
+    </EmptyState>
+  );
+}
+
+export function ScreenError(props: ErrorBoundaryProps): ReactNode {
+  return (
     <StackScreen title="">
-      <EmptyState
-        icon={TriangleAlert}
-        title="This screen did not load"
-        message="Your games are safe. Try again."
-      >
-        <Button label="Try again" onPress={retryScreen} />
-      </EmptyState>
+      <ErrorMessage {...props} />
     </StackScreen>
+  );
+}
+
+/** A tab has no Back button. */
+export function TabError(props: ErrorBoundaryProps): ReactNode {
+  return (
+    <TabScreen title="">
+      <ErrorMessage {...props} />
+    </TabScreen>
   );
 }

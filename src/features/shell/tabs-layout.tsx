@@ -3,7 +3,7 @@ import { Tabs } from 'expo-router/js-tabs';
 import type { ReactNode } from 'react';
 import { useSetting } from '../../data/use-setting';
 import { useHealthRationale } from '../health-sync/use-health-rationale';
-import { ScreenError } from './screen-error';
+import { TabError } from './screen-error';
 import { TabBar, TABS } from './tab-bar';
 
 function AppTabs(): ReactNode {
@@ -12,7 +12,7 @@ function AppTabs(): ReactNode {
     <Tabs
       tabBar={(props) => <TabBar {...props} />}
       screenOptions={{ headerShown: false }}
-      unstable_screenErrorBoundary={ScreenError}
+      unstable_screenErrorBoundary={TabError}
     >
       {TABS.map(({ routeName }) => (
         <Tabs.Screen key={routeName} name={routeName} />
