@@ -1,12 +1,7 @@
 import { inArray, sql } from 'drizzle-orm';
 import type { Backup, Tombstone } from '../domain/backup';
-import {
-  planGameMerge,
-  selectNewerRecords,
-  selectProfile,
-  type GameMergePlan,
-  type RecordVersion,
-} from '../domain/backup-merge';
+import { planGameMerge, selectNewerRecords, selectProfile, type GameMergePlan } from '../domain/backup-merge';
+import type { GameRecord } from '../domain/game';
 import { EPOCH, getNextUpdatedAt, type Instant } from '../domain/instant';
 import { mergePreferences } from '../domain/preferences';
 import type { Database } from './database';
@@ -17,9 +12,11 @@ import { deletedGames, games } from './schema';
 import { saveSeason } from './season-repository';
 import { readSetting, writeSetting } from './settings-repository';
 
+export type StagedGame = Omit<GameRecord, 'samples'>;
+
 /** A validated backup whose games are in the staging tables. */
 export interface StagedBackup extends Omit<Backup, 'games'> {
-  games: RecordVersion[];
+  games: StagedGame[];
 }
 
 export interface MergeResult {

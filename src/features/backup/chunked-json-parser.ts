@@ -16,7 +16,7 @@ function findStringEnd(text: string, startIndex: number): number {
 
 /**
  * Gives the result of JSON.parse for text that arrives in chunks, without one long call. It only locates brackets
- * and leaves all parsing to JSON.parse, because a tokenizer in JavaScript is many times slower on Hermes.
+ * and leaves all parsing to JSON.parse, because a tokenizer in JavaScript is several times slower on Hermes.
  */
 export class ChunkedJsonParser {
   /** The document, with each element replaced by `[index]`, its index in `elements`. */

@@ -10,11 +10,11 @@ import type { ExportedBackup } from './export-backup';
 
 interface ExportResultSheetProps {
   backup: ExportedBackup;
-  onShareAgain: () => void;
-  onClose: () => void;
+  onAnswer: (isSaved: boolean) => void;
+  onCancel: () => void;
 }
 
-export function ExportResultSheet({ backup, onShareAgain, onClose }: ExportResultSheetProps): ReactNode {
+export function ExportResultSheet({ backup, onAnswer, onCancel }: ExportResultSheetProps): ReactNode {
   const { parts, gameCount, sizeBytes } = backup;
   const files = parts.length === 1 ? 'the file' : `all ${parts.length} files`;
   return (
@@ -23,11 +23,11 @@ export function ExportResultSheet({ backup, onShareAgain, onClose }: ExportResul
       iconColor="success"
       title="Backup created"
       message={`Keep ${files} somewhere other than this phone, such as Drive or your email.`}
-      onClose={onClose}
+      onClose={onCancel}
       buttons={
         <>
-          <Button label="Done" onPress={onClose} />
-          <Button variant="text" label="Not saved yet? Share again" onPress={onShareAgain} />
+          <Button label="I saved it" onPress={() => onAnswer(true)} />
+          <Button variant="text" label="Share again" onPress={() => onAnswer(false)} />
         </>
       }
     >

@@ -5,12 +5,14 @@ import {
   planBackupMerge,
   type MergeResult,
   type StagedBackup,
+  type StagedGame,
 } from '../../db/backup-repository';
 import type { Database } from '../../db/database';
+import { findGame } from '../../db/game-queries';
 import { runWithStaging, stageGame } from '../../db/game-staging';
 import { readSetting } from '../../db/settings-repository';
 import { BACKUP_VERSION, backupHeaderSchema, backupSchema, type Backup } from '../../domain/backup';
-import { selectProfile, type GameMergePlan, type RecordVersion } from '../../domain/backup-merge';
+import { selectProfile, type GameMergePlan } from '../../domain/backup-merge';
 import { gameRecordSchema } from '../../domain/game';
 import { fillProfileSnapshot } from '../../domain/profile';
 import type { PickedFile } from '../../services/file-client';
@@ -21,7 +23,10 @@ import { readBackupJson } from './read-backup-json';
 /** The part of the progress that reading takes; validation takes the rest. */
 const READ_FRACTION = 0.4;
 
-export type DeletionConflicts = Pick<GameMergePlan, 'deletedOnPhone' | 'deletedInBackup'>;
+export interface DeletionConflicts extends Pick<GameMergePlan, 'deletedOnPhone' | 'deletedInBackup'> {
+  /** Returns the game from the phone, or else from the backup. */
+  findGameById(gameId: string): StagedGame | undefined;
+}
 
 export interface ImportListener {
   onProgress: ProgressListener;
@@ -59,13 +64,17 @@ async function stageBackup(
   const seasonIds = new Set([null, ...backup.seasons.map(({ id }) => id)]);
   // mergeBackup would fill the snapshots too, but all in one blocking call.
   const profile = selectProfile(readSetting(database, 'profile'), backup.profile);
-  const games: RecordVersion[] = [];
+  const games: StagedGame[] = [];
 
   function stageJson(json: unknown): void {
-    const game = validate(gameRecordSchema, json, ['games', games.length]);
+    const { samples, ...game } = validate(gameRecordSchema, json, ['games', games.length]);
     if (!seasonIds.has(game.seasonId)) throw new BackupError('damaged', `games[${games.length}].seasonId`);
-    stageGame(database, { ...game, profileSnapshot: fillProfileSnapshot(game.profileSnapshot, profile) });
-    games.push({ id: game.id, updatedAt: game.updatedAt });
+    stageGame(database, {
+      ...game,
+      samples,
+      profileSnapshot: fillProfileSnapshot(game.profileSnapshot, profile),
+    });
+    games.push(game);
   }
 
   await runInBatches(backup.games, (batch) => batch.forEach(stageJson), onProgress);
@@ -89,7 +98,9 @@ export async function importBackup(
     );
     const plan = planBackupMerge(database, stagedBackup);
     const conflictIds = [...plan.deletedOnPhone, ...plan.deletedInBackup].map(({ id }) => id);
-    const areGamesKept = conflictIds.length === 0 || (await shouldKeepGames(plan));
+    const findGameById = (gameId: string): StagedGame | undefined =>
+      findGame(database, gameId) ?? stagedBackup.games.find(({ id }) => id === gameId);
+    const areGamesKept = conflictIds.length === 0 || (await shouldKeepGames({ ...plan, findGameById }));
     const confirmedDeletionIds = new Set(areGamesKept ? [] : conflictIds);
     return {
       ...mergeBackup(database, stagedBackup, confirmedDeletionIds, clock.getCurrentInstant()),

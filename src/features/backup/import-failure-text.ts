@@ -33,7 +33,10 @@ const PROBLEM_TEXTS: Record<BackupProblem, FailureText> = {
     title: 'This backup is incomplete',
     message: `The end of the file is missing, so it may not have finished copying. ${USE_ANOTHER_COPY}`,
   },
-  damaged: { title: 'This backup is damaged', message: USE_ANOTHER_COPY },
+  damaged: {
+    title: 'This backup is damaged',
+    message: `Part of the file has changed since it was exported. ${USE_ANOTHER_COPY}`,
+  },
   'newer-version': {
     title: 'Update the app first',
     message:
@@ -47,7 +50,5 @@ const SAVE_FAILURE_TEXT: FailureText = {
 };
 
 export function describeImportFailure(error: unknown): FailureText {
-  if (!(error instanceof BackupError)) return SAVE_FAILURE_TEXT;
-  const { title, message } = PROBLEM_TEXTS[error.problem];
-  return { title, message: error.path ? `The value at ${error.path} is not valid. ${message}` : message };
+  return error instanceof BackupError ? PROBLEM_TEXTS[error.problem] : SAVE_FAILURE_TEXT;
 }

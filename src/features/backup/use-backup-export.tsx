@@ -14,15 +14,16 @@ export function useBackupExport(): { startExport: () => void } {
 
   async function exportAndShare(task: FileTask): Promise<void> {
     const backup = await exportBackup(services, task.showProgress('Creating your backup'));
-    let isDone = false;
-    while (!isDone) {
+    let isSaved = false;
+    while (!isSaved) {
       task.hideSheet();
       for (const part of backup.parts) await part.share();
-      writeDatabase((database) => writeSetting(database, 'lastBackupAt', backup.completedAt));
-      isDone = await task.showSheet<boolean>((answer) => (
-        <ExportResultSheet backup={backup} onShareAgain={() => answer(false)} onClose={() => answer(true)} />
+      // Android does not report a cancelled share sheet, so only the player knows whether the file was saved.
+      isSaved = await task.showSheet<boolean>((answer, cancel) => (
+        <ExportResultSheet backup={backup} onAnswer={answer} onCancel={cancel} />
       ));
     }
+    writeDatabase((database) => writeSetting(database, 'lastBackupAt', backup.completedAt));
   }
 
   return { startExport: () => runTask(exportAndShare, showExportFailure) };

@@ -3,8 +3,10 @@ import { countHiddenGames } from '../../db/access';
 import { useServices } from '../../services/services-context';
 import { useFileTask } from '../file-task/file-task-provider';
 import type { FileTask } from '../file-task/file-task-runner';
+import { DeletedGamesSheet } from './deleted-games-sheet';
 import { importBackup } from './import-backup';
-import { DeletedGamesSheet, ImportFailureSheet, ImportResultSheet } from './import-sheets';
+import { ImportFailureSheet } from './import-failure-sheet';
+import { ImportResultSheet } from './import-result-sheet';
 
 function showFailure(error: unknown, task: FileTask): Promise<void> {
   return task.showSheet<void>((close) => <ImportFailureSheet error={error} onClose={close} />);

@@ -11,7 +11,7 @@ interface MessageSheetProps {
   icon: LucideIcon;
   iconColor: ColorName;
   title: string;
-  message: string;
+  message?: string;
   buttons: ReactNode;
   onClose: () => void;
   /** Details, shown under the message. */
@@ -39,7 +39,7 @@ export function MessageSheet({
           <Text role="heading" variant="headline">
             {title}
           </Text>
-          <Text color="textSecondary">{message}</Text>
+          {message && <Text color="textSecondary">{message}</Text>}
         </View>
         {children}
       </View>
