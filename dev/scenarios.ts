@@ -120,6 +120,13 @@ export const SCENARIOS = {
   '10-games': { label: '10 games', seed: (services) => createProPlayer(services, 10) },
   '100-games': { label: '100 games', seed: (services) => createProPlayer(services, 100) },
   '1000-games': { label: '1,000 games', seed: (services) => createProPlayer(services, 1000) },
+  'no-backup': {
+    label: 'No backup',
+    seed: (services) => {
+      createProPlayer(services, 12);
+      writeSetting(services.database, 'lastBackupAt', null);
+    },
+  },
   'damaged-database': {
     label: 'Damaged database',
     seed: () => {

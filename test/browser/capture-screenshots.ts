@@ -1,7 +1,7 @@
 import { expect } from '@playwright/test';
 import { openApp, test } from './preview';
 
-const OUTPUT_DIRECTORY = 'build/screenshots/phone';
+export const OUTPUT_DIRECTORY = 'build/screenshots/phone';
 const SETTLE_MS = 400;
 const HIDE_FAST_REFRESH_BADGE = '.__expo_fast_refresh { display: none !important }';
 

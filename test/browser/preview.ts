@@ -1,13 +1,14 @@
 import { test as base, expect } from '@playwright/test';
 
-/** Playwright's `test`, failing on any console error or uncaught exception. */
+/** Playwright's `test`, failing on any console error or uncaught exception that `expectedError` does not match. */
 export const test = base.extend({
-  page: async ({ page }, runTest) => {
+  expectedError: [null, { option: true }],
+  page: async ({ page, expectedError }, runTest) => {
     const errors: string[] = [];
     page.on('pageerror', (error) => errors.push(error.message));
     page.on('console', (message) => message.type() === 'error' && errors.push(message.text()));
     await runTest(page);
-    expect(errors).toEqual([]);
+    expect(errors.filter((error) => !expectedError?.test(error))).toEqual([]);
   },
 });
 
