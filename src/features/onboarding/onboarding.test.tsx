@@ -109,6 +109,16 @@ test('stays on the profile step while a value is invalid', async () => {
   expect(screen.getByText('Enter an age between 5 and 100.')).toBeOnTheScreen();
 });
 
+test('clears a field error when the value is corrected', async () => {
+  await startOnboarding('/onboarding/profile');
+  await typeText('Height, cm', '18');
+  await pressText('Continue');
+
+  await typeText('Height, cm', '181');
+
+  expect(screen.queryByText(/Enter a height/)).toBeNull();
+});
+
 test('goes back one step at a time and keeps what was typed', async () => {
   await startOnboarding();
   await pressText('Get started');

@@ -25,7 +25,7 @@ export function ProfileStepScreen(): ReactNode {
     <StepScreen
       stepNumber={1}
       title="About you"
-      subtitle="Height sets your stride for speed and distance. Calories stay hidden until the rest is filled in."
+      subtitle="Height sets your stride for speed and distance. Calories, part of Pro, need the rest too."
       onSkip={openPairingStep}
       footer={<Button label="Continue" onPress={() => void form.handleSubmit(saveAndContinue)()} />}
     >

@@ -38,7 +38,7 @@ export function WelcomeScreen(): ReactNode {
           </Text>
           <ShiftStrip shifts={STRIP_SHIFTS} durationSec={STRIP_DURATION_SEC} />
           <Text color="textSecondary">
-            Your watch finds every shift by itself: time on ice, speed and recovery. No account, no ads.
+            Your watch finds your shifts by itself: time on ice, speed and recovery. No account, no ads.
           </Text>
         </View>
       </ScrollView>
@@ -64,7 +64,7 @@ const styles = StyleSheet.create({
     paddingRight: SPACING.md,
   },
   content: { flexGrow: 1 },
-  pitch: { gap: SPACING.md, paddingHorizontal: SPACING.xl },
+  pitch: { gap: SPACING.lg, paddingHorizontal: SPACING.xl },
   footer: { gap: SPACING.xs, paddingHorizontal: SPACING.xl, paddingTop: SPACING.xl },
   links: {
     flexDirection: 'row',

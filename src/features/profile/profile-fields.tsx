@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { StyleSheet, View, type TextInputProps } from 'react-native';
 import { EMPTY_PROFILE_VALUES, getMaxHeartRate, profileValuesSchema } from '../../domain/profile';
@@ -14,6 +14,8 @@ const SEX_OPTIONS = [
   { value: 'f', label: 'Female' },
 ] as const;
 
+const MEASUREMENT_FIELDS = ['weight', 'height', 'inches'] as const;
+
 /** Keeps the label's line, so that the inches field is level with the feet field. */
 const BLANK_LABEL = '\u00A0';
 
@@ -23,10 +25,19 @@ function getMaxHrPlaceholder(ageText: string): string {
 }
 
 export function ProfileFields({ form }: { form: ProfileForm }): ReactNode {
-  const { control } = form;
-  const [units, ageText] = useWatch({ control, name: ['units', 'age'] });
+  const { control, getFieldState, trigger } = form;
+  const [units, ageText, heightText, inchesText] = useWatch({
+    control,
+    name: ['units', 'age', 'height', 'inches'],
+  });
   const { field: sex } = useController({ control, name: 'sex' });
   const isMetric = units === 'metric';
+
+  // An error that is showing depends on the units, and those of feet and inches on each other.
+  useEffect(() => {
+    const invalidFields = MEASUREMENT_FIELDS.filter((name) => getFieldState(name).invalid);
+    if (invalidFields.length > 0) void trigger(invalidFields);
+  }, [getFieldState, trigger, units, heightText, inchesText]);
 
   function getNextKeyProps(nextName: keyof ProfileFormValues): TextInputProps {
     return {

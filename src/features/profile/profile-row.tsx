@@ -18,7 +18,7 @@ export function ProfileRow(): ReactNode {
       subtitle={
         description
           ? joinCaption(description, isComplete ? null : 'incomplete')
-          : 'Add it for truer speed, distance and calories'
+          : 'Add it for speed and distance that fit you'
       }
       onPress={() => router.navigate('/profile')}
     />

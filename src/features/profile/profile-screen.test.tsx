@@ -45,6 +45,16 @@ test('rewords a field error when the units change', async () => {
   expect(screen.getByText('Enter a weight between 45 and 551 lb.')).toBeOnTheScreen();
 });
 
+test('clears the error on the feet when the inches make the height valid', async () => {
+  await openProfile({ profile: buildProfile({ heightCm: null }), units: 'imperial' });
+  await typeText('Height, ft', '3');
+  await pressText('Save');
+
+  await typeText('Height, in', '10');
+
+  expect(screen.queryByText(/Enter a height/)).toBeNull();
+});
+
 test('converts the typed values when the units change', async () => {
   await openProfile();
   await typeText('Weight, kg', '100');

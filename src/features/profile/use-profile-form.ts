@@ -19,9 +19,6 @@ export function switchFormUnits(form: ProfileForm, units: Units): void {
   if (form.getValues('units') === units) return;
   const values = convertFormValues(form.getValues(), units);
   CONVERTED_FIELDS.forEach((name) => form.setValue(name, values[name], { shouldDirty: true }));
-  // A message that is showing names the previous units.
-  const invalidFields = CONVERTED_FIELDS.filter((name) => form.getFieldState(name).invalid);
-  if (invalidFields.length > 0) void form.trigger(invalidFields);
 }
 
 export function useProfileForm(): ProfileForm {
