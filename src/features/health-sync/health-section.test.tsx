@@ -1,6 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { buildGameMessage, buildGameMessages } from '../../../test/builders/game-builder';
 import { pressText } from '../../../test/support/actions';
+import { chooseMenuItem, pressButton } from '../../../test/support/game-screen';
 import {
   createEnabledServices,
   createSyncedServices,
@@ -89,6 +90,18 @@ test('syncs no arriving game after the toggle is turned off', async () => {
   expect(listWorkoutIds(services)).toEqual([]);
 });
 
+test('removes the workout of a deleted game, and writes it again after Undo', async () => {
+  const services = await createSyncedServices();
+  await renderApp(services, '/game/game-1');
+
+  await chooseMenuItem(/Delete game/);
+  await pressButton('Delete');
+  expect(listWorkoutIds(services)).toEqual([]);
+
+  await pressButton('Undo');
+  expect(listWorkoutIds(services)).toEqual(['game-game-1']);
+});
+
 test('shows the progress after each batch', async () => {
   const services = await createEnabledServices({ games: buildGameMessages(2 * BATCH_SIZE) });
   services.health.beforeWrite = () => new Promise((resolve) => setTimeout(resolve, 1000));
@@ -166,6 +179,17 @@ test('turns the toggle off with a message after a revocation', async () => {
 
   expect(screen.getByRole('switch')).not.toBeChecked();
   expect(screen.getByText('Health Connect access was removed, so syncing is off.')).toBeOnTheScreen();
+});
+
+test.each(['/', '/watch'])('the revocation message leads from %s to Settings', async (url) => {
+  const services = await createSyncedServices();
+  services.health.grantedTypes = [];
+  const app = await renderApp(services, url);
+
+  await pressText('Details');
+
+  expect(app.getPathname()).toBe('/settings');
+  expect(screen.getByText('Access was removed')).toBeOnTheScreen();
 });
 
 test('retries by itself and shows a message after the third attempt', async () => {

@@ -57,7 +57,7 @@ export function HealthSection(): ReactNode {
       ) : (
         <ListRow
           {...ROW}
-          subtitle="With heart rate and calories · Pro"
+          subtitle="Heart rate and calories · Part of Pro"
           trailing={<Icon icon={Lock} size={20} />}
           onPress={openPaywall}
         />

@@ -24,10 +24,16 @@ function readSyncInputs(database: Database): { isActive: boolean; changes: Healt
   return { isActive, changes: listHealthChanges(database, isActive) };
 }
 
+function openSettings(): void {
+  // dismissTo does nothing while the tabs are on top.
+  if (router.canDismiss()) router.dismissTo('/settings');
+  else router.navigate('/settings');
+}
+
 function showProblem(message: string): void {
   showToast(message, {
     isError: true,
-    action: { label: 'Details', onPress: () => router.dismissTo('/settings') },
+    action: { label: 'Details', onPress: openSettings },
   });
 }
 

@@ -5,6 +5,7 @@ import {
   skate,
 } from '../../../test/builders/game-builder';
 import { buildProfile } from '../../../test/builders/profile-builder';
+import { exportBackupText, importText } from '../../../test/support/backups';
 import {
   createEnabledServices,
   createSyncedServices,
@@ -217,6 +218,17 @@ describe('deletion', () => {
     const services = { ...(await createEnabledServices()), health };
 
     deleteGame(services.database, 'game-1', NOW);
+    await runHealthSync(services);
+
+    expect(listRecordTypes(services)).toEqual([]);
+  });
+
+  test('removes the records of a game that an imported backup deletes', async () => {
+    const services = await createSyncedServices();
+    const otherPhone = await createTestServices({ games: buildGameMessages(1) });
+    deleteGame(otherPhone.database, 'game-1', NOW);
+
+    await importText(services, await exportBackupText(otherPhone), { areGamesKept: false });
     await runHealthSync(services);
 
     expect(listRecordTypes(services)).toEqual([]);
