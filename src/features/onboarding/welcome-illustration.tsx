@@ -99,7 +99,7 @@ export function WelcomeIllustration(): ReactNode {
       <View style={StyleSheet.absoluteFill}>
         <CenterIce />
       </View>
-      <View style={StyleSheet.absoluteFill}>
+      <View style={[StyleSheet.absoluteFill, styles.fade]}>
         <EdgeFade />
       </View>
       <Animated.View entering={FadeInDown.duration(500)} style={StyleSheet.absoluteFill}>
@@ -109,4 +109,8 @@ export function WelcomeIllustration(): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ container: { flexGrow: 1, minHeight: 220 } });
+const styles = StyleSheet.create({
+  container: { flexGrow: 1, minHeight: 220 },
+  // Covers the line that a fractional height leaves at the edges.
+  fade: { top: -1, bottom: -1 },
+});
