@@ -1,7 +1,7 @@
 package app.hockeyshifttracker.ui.screens
 
+import androidx.compose.foundation.layout.heightIn
 import androidx.compose.foundation.layout.offset
-import androidx.compose.foundation.layout.padding
 import androidx.compose.foundation.layout.size
 import androidx.compose.foundation.layout.width
 import androidx.compose.runtime.Composable
@@ -65,7 +65,7 @@ private fun ScrollingLayoutScope.Message(
 ) {
     Icon(icon, iconColor, 24.dp, listItem())
     Heading(title, listItem())
-    Label(message, LabelStyle.BODY, WatchColors.textSecondary, listItem().padding(bottom = 8.dp))
+    Label(message, LabelStyle.BODY, WatchColors.textSecondary, listItem().heightIn(min = 40.dp))
 }
 
 /**
