@@ -1,5 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { buildGameMessages } from '../../../test/builders/game-builder';
+import { pressText } from '../../../test/support/actions';
 import { advanceTime, renderApp } from '../../../test/support/render-app';
 import { createSeasonServices } from '../../../test/support/season-services';
 import { createTestServices } from '../../../test/support/test-services';
@@ -19,18 +20,13 @@ async function pickDate({ datePicker }, label, result) {
   await advanceTime();
 }
 
-async function pressSave() {
-  fireEvent.press(screen.getByText('Save'));
-  await advanceTime();
-}
-
 test('stores the trimmed name, the type and both dates', async () => {
   const services = await openNewSeason({ name: '  Spring Cup ' });
 
   fireEvent.press(screen.getByRole('radio', { name: 'Tournament' }));
   await pickDate(services, 'Start date', '2027-04-02');
   await pickDate(services, 'End date', '2027-04-04');
-  await pressSave();
+  await pressText('Save');
 
   expect(listSeasons(services.database)).toMatchObject([
     { name: 'Spring Cup', type: 'tournament', startDate: '2027-04-02', endDate: '2027-04-04' },
@@ -41,7 +37,7 @@ test('creates one season when Save is pressed twice', async () => {
   const { database } = await openNewSeason();
 
   fireEvent.press(screen.getByText('Save'));
-  await pressSave();
+  await pressText('Save');
 
   expect(listSeasons(database)).toHaveLength(1);
 });
@@ -50,7 +46,7 @@ test('assigns no game to a new season', async () => {
   const services = await openNewSeason({ games: buildGameMessages(2) });
 
   await pickDate(services, 'Start date', '2026-10-01');
-  await pressSave();
+  await pressText('Save');
 
   expect(countGames(services.database, listSeasons(services.database)[0].id)).toBe(0);
 });
@@ -58,7 +54,7 @@ test('assigns no game to a new season', async () => {
 test.each([1, 40])('accepts a name of length %i', async (length) => {
   const { database } = await openNewSeason({ name: 'x'.repeat(length) });
 
-  await pressSave();
+  await pressText('Save');
 
   expect(listSeasons(database)).toHaveLength(1);
 });
@@ -70,7 +66,7 @@ test.each([
 ])('rejects the name "%s"', async (name, message) => {
   const { database } = await openNewSeason({ name });
 
-  await pressSave();
+  await pressText('Save');
 
   expect(screen.getByText(message)).toBeOnTheScreen();
   expect(listSeasons(database)).toEqual([]);
@@ -80,7 +76,7 @@ test('rejects an endDate before startDate', async () => {
   const services = await openNewSeason();
 
   await pickDate(services, 'End date', '2027-01-01');
-  await pressSave();
+  await pressText('Save');
 
   expect(screen.getByText('Pick an end date on or after the start date.')).toBeOnTheScreen();
   expect(listSeasons(services.database)).toEqual([]);
@@ -89,7 +85,7 @@ test('rejects an endDate before startDate', async () => {
 test('clears the endDate error when startDate becomes equal to it', async () => {
   const services = await openNewSeason();
   await pickDate(services, 'End date', '2027-01-01');
-  await pressSave();
+  await pressText('Save');
 
   await pickDate(services, 'Start date', '2027-01-01');
 
@@ -101,7 +97,7 @@ test('stores null for a cleared endDate', async () => {
   await pickDate(services, 'End date', '2027-04-04');
 
   fireEvent.press(screen.getByLabelText('Clear end date'));
-  await pressSave();
+  await pressText('Save');
 
   expect(listSeasons(services.database)[0].endDate).toBeNull();
 });
@@ -128,7 +124,7 @@ test('shows the edited name after returning to the season', async () => {
 
   fireEvent.press(screen.getByLabelText('Edit season'));
   fireEvent.changeText(screen.getByDisplayValue('Winter League'), 'Beer League');
-  await pressSave();
+  await pressText('Save');
 
   expect(screen.getByRole('heading', { name: 'Beer League' })).toBeOnTheScreen();
 });

@@ -1,16 +1,13 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { buildGameMessage, buildGameMessages } from '../../../test/builders/game-builder';
 import { buildSeason } from '../../../test/builders/season-builder';
+import { pressText, typeText } from '../../../test/support/actions';
+import { chooseMenuItem, pressButton } from '../../../test/support/game-screen';
 import { advanceTime, renderApp } from '../../../test/support/render-app';
 import { createSeasonServices } from '../../../test/support/season-services';
 import { createTestServices } from '../../../test/support/test-services';
 import { countGames, findGame } from '../../db/game-queries';
 import { listSeasons, saveSeason } from '../../db/season-repository';
-
-async function pressButton(name) {
-  fireEvent.press(screen.getByRole('button', { name }));
-  await advanceTime();
-}
 
 async function deleteSeason() {
   const services = await createSeasonServices({ games: buildGameMessages(2) });
@@ -20,6 +17,32 @@ async function deleteSeason() {
   await pressButton('Delete');
   return services;
 }
+
+async function assignSeason(gameTitle, seasonName) {
+  await pressText(gameTitle);
+  await chooseMenuItem('Assign season');
+  await pressText(seasonName);
+  await pressButton('Back');
+}
+
+test('acceptance 6: filtering by a new season "Playoffs" lists only its 2 assigned games', async () => {
+  await renderApp(await createTestServices({ isPro: true, games: buildGameMessages(4) }));
+
+  await pressText('Seasons');
+  await pressButton('New season');
+  await typeText('Name', 'Playoffs');
+  await pressButton('Save');
+  await pressText('History');
+  await assignSeason('Saturday game', 'Playoffs');
+  await assignSeason('Thursday game', 'Playoffs');
+  await pressButton('Season filter: All games');
+  await pressText('Playoffs');
+
+  const gameCards = screen.getAllByRole('button', { name: /on ice/ });
+  expect(gameCards).toHaveLength(2);
+  expect(gameCards[0]).toHaveTextContent(/^Saturday game/);
+  expect(gameCards[1]).toHaveTextContent(/^Thursday game/);
+});
 
 test('lists a season with its dates and totals', async () => {
   await renderApp(await createSeasonServices({ games: buildGameMessages(3) }), '/seasons');
