@@ -63,6 +63,6 @@ export function ComparedGameCard({ game, side, onPress }: ComparedGameCardProps)
 const styles = StyleSheet.create({
   card: { flex: 1, justifyContent: 'space-between', gap: SPACING.sm },
   titleRow: { flexDirection: 'row', gap: SPACING.xs },
-  title: { flex: 1 },
+  title: { flex: 1, minWidth: 0 },
   score: { gap: 2 },
 });

@@ -15,8 +15,10 @@ export function LockedSeasons(): ReactNode {
       <EmptyState
         icon={Trophy}
         title="Seasons are part of Pro"
-        message="Group your games into leagues, playoffs and tournaments, and see how your game is moving."
-      />
+        message="Group your games into leagues, playoffs and tournaments, and watch your progress."
+      >
+        <Button icon={Lock} label="Unlock Pro" onPress={openPaywall} />
+      </EmptyState>
       <ListSection>
         <ListRow
           icon={TrendingUp}
@@ -30,7 +32,6 @@ export function LockedSeasons(): ReactNode {
         />
         <ListRow icon={Download} title="Season log as CSV" subtitle="For your coach or your spreadsheet" />
       </ListSection>
-      <Button icon={Lock} label="Unlock Pro" onPress={openPaywall} />
     </>
   );
 }

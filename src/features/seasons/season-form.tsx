@@ -29,7 +29,7 @@ export function SeasonForm({ title, defaultValues, onSave }: SeasonFormProps): R
         control={control}
         name="name"
         label="Name"
-        placeholder="Winter League"
+        placeholder="For example, Winter League"
         autoCapitalize="words"
       />
       <SegmentedControl

@@ -1,5 +1,5 @@
 import { joinCaption } from '../../domain/format';
-import { formatDateLabel } from '../../domain/local-date';
+import { formatDateLabel, formatDateRange } from '../../domain/local-date';
 import type { Season } from '../../domain/season';
 
 export const SEASON_TYPE_LABELS: Record<Season['type'], string> = {
@@ -10,12 +10,7 @@ export const SEASON_TYPE_LABELS: Record<Season['type'], string> = {
   other: 'Other',
 };
 
-function formatSeasonDates({ startDate, endDate }: Season): string {
-  const start = formatDateLabel(startDate);
-  if (endDate === null) return `from ${start}`;
-  return endDate === startDate ? start : `${start} – ${formatDateLabel(endDate)}`;
-}
-
-export function formatSeasonCaption(season: Season): string {
-  return joinCaption(SEASON_TYPE_LABELS[season.type], formatSeasonDates(season));
+export function formatSeasonCaption({ type, startDate, endDate }: Season): string {
+  const dates = endDate === null ? `from ${formatDateLabel(startDate)}` : formatDateRange(startDate, endDate);
+  return joinCaption(SEASON_TYPE_LABELS[type], dates);
 }

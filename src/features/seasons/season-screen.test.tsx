@@ -1,6 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { buildGameMessage, buildGameMessages, sit, skate } from '../../../test/builders/game-builder';
 import { buildSeason } from '../../../test/builders/season-builder';
+import { pressText } from '../../../test/support/actions';
 import { advanceTime, renderApp } from '../../../test/support/render-app';
 import { createSeasonServices } from '../../../test/support/season-services';
 import { createTestServices } from '../../../test/support/test-services';
@@ -20,11 +21,6 @@ async function renderSeason(segments) {
   const services = await createSeasonServices({ games: buildGames(segments) });
   await renderApp(services, '/season/winter');
   return services;
-}
-
-async function pressText(text) {
-  fireEvent.press(screen.getByText(text));
-  await advanceTime();
 }
 
 describe('trends', () => {
@@ -56,9 +52,9 @@ describe('trends', () => {
     expect(screen.getByLabelText('Time on ice: latest 1 minute 0 seconds. Steady 0%')).toBeOnTheScreen();
   });
 
-  test('finds heart rates that are older than the 60 games of the other sparklines', async () => {
+  test('finds heart rates that are older than the 40 games of the other sparklines', async () => {
     const withHeartRate = [150, 165, 165, 165].map((bpm) => skate(20, { bpm }));
-    await renderSeason([...withHeartRate, ...Array(60).fill(skate(20, { bpm: null }))]);
+    await renderSeason([...withHeartRate, ...Array(40).fill(skate(20, { bpm: null }))]);
 
     expect(screen.getByLabelText('Heart rate: latest 165 bpm. Improving +10%')).toBeOnTheScreen();
   });
@@ -69,10 +65,10 @@ describe('trends', () => {
     expect(screen.getByLabelText(/^Heart rate: latest no data. Not recorded/)).toHaveTextContent(/—/);
   });
 
-  test('limits a sparkline to 60 points and totals every game', async () => {
+  test('limits a sparkline to 40 points and totals every game', async () => {
     await renderSeason(Array(100).fill(skate(60)));
 
-    expect(screen.getByLabelText(/^Shifts over 60 games/)).toBeOnTheScreen();
+    expect(screen.getByLabelText(/^Shifts over 40 games/)).toBeOnTheScreen();
     expect(screen.getByLabelText('On ice: 1 hour 40 minutes')).toBeOnTheScreen();
   });
 

@@ -10,8 +10,8 @@ import { Text } from '../../ui/text';
 import { SPACING } from '../../ui/tokens';
 import { TrendCard, type TrendCardProps } from './trend-card';
 
-/** About 2 dp for each point on a small phone. */
-const MAX_SPARKLINE_POINT_COUNT = 60;
+/** About 3 dp for each point on a small phone. */
+const MAX_SPARKLINE_POINT_COUNT = 40;
 
 const TREND_METRICS = [
   { metric: GAME_METRICS.timeOnIce, color: 'primary' },

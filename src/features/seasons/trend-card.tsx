@@ -52,7 +52,7 @@ export function TrendCard({ metric, color, values }: TrendCardProps): ReactNode 
         <Text variant="caption">{metric.label}</Text>
         <Numeral {...formatMetric(metric, latestValue, units)} />
       </View>
-      {values.length > 0 && (
+      {values.length > 1 && (
         <Sparkline
           values={values}
           color={color}

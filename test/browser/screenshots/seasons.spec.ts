@@ -35,7 +35,13 @@ captureScreenshots('progression', {
   'choose-games': { scenario: 'seasons', path: '/season/playoffs', prepare: chooseGames, text: 'Save' },
   'two-games': { scenario: 'seasons', path: '/season/cup', text: 'Trend in 2 more games' },
   'no-heart-rate': { scenario: 'seasons', path: '/season/long-name', text: 'Not recorded' },
-  '1000-games': { scenario: '1000-games', path: '/season/winter', height: 1000, text: 'last 60 games' },
+  '1000-games': {
+    scenario: '1000-games',
+    path: '/seasons',
+    prepare: (page) => page.getByText('Winter League').click(),
+    height: 1000,
+    text: 'last 40 games',
+  },
   games: { scenario: 'pro', path: '/season/winter/games', text: 'vs Wolves' },
   'not-found': { scenario: 'pro', path: '/season/unknown', text: 'Season not found' },
 });
