@@ -36,6 +36,8 @@ function getScenarioFromUrl(): ScenarioName {
 async function createBrowserServices(): Promise<Services> {
   const services = await createDevServices(getScenarioFromUrl());
   window.runDevCommand = (label) => runCommand(services, label);
+  // The screen benchmark times History from here, without the seeding of the scenario.
+  performance.mark('services-ready');
   return { ...services, datePicker: browserDatePicker, files };
 }
 

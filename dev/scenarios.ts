@@ -117,6 +117,13 @@ export const SCENARIOS = {
     },
   },
   'pro-one-game': { label: 'Pro, one game', seed: (services) => createProPlayer(services, 1) },
+  'four-hour-game': {
+    label: 'Pro, one 4-hour game',
+    seed: (services) => {
+      createProPlayer(services, 0);
+      addGames(services, ['four-hours']);
+    },
+  },
   '10-games': { label: '10 games', seed: (services) => createProPlayer(services, 10) },
   '100-games': { label: '100 games', seed: (services) => createProPlayer(services, 100) },
   '1000-games': { label: '1,000 games', seed: (services) => createProPlayer(services, 1000) },
