@@ -162,7 +162,7 @@
           <workingDirectory>${project.basedir}/..</workingDirectory>
           <commandlineArgs>
             -jar watch/target/ktlint-cli-${ktlint.version}-all.jar --relative ${ktlint.options}
-            watch/**/*.kt watch/**/*.kts modules/**/*.kt !**/build/** !**/target/**
+            watch modules !**/node_modules/** !**/build/** !**/target/**
           </commandlineArgs>
         </configuration>
       </plugin>
