@@ -1,4 +1,4 @@
-const BATCH_SIZE = 10;
+const BATCH_SIZE = 5;
 
 /** Receives the finished fraction of the work, 0 to 1. An error that it throws stops the work. */
 export type ProgressListener = (fraction: number) => void;
