@@ -1,12 +1,19 @@
-import { router } from 'expo-router';
+import { router, type Href } from 'expo-router';
+import { dismissUndoToast } from '../game-detail/undo-toast';
+
+function openEditor(gameId: string, href: Href): void {
+  // An Undo would change the shifts under the open editor.
+  dismissUndoToast(gameId);
+  router.navigate(href);
+}
 
 export function openAdjustShift(gameId: string, index: number): void {
-  router.navigate(`/game/${gameId}/shift/${index + 1}`);
+  openEditor(gameId, `/game/${gameId}/shift/${index + 1}`);
 }
 
 /** Opens the editor in the gap nearest to `nearSec`, or without it where the most motion is. */
 export function openAddShift(gameId: string, nearSec?: number): void {
-  router.navigate({
+  openEditor(gameId, {
     pathname: `/game/${gameId}/shift/new`,
     params: nearSec === undefined ? {} : { nearSec },
   });

@@ -74,6 +74,15 @@ describe('undo and reset', () => {
     expect(readCorrectedShifts(services)).toEqual([SECOND_SHIFT]);
   });
 
+  test('withdraws Undo when an editor opens, since it would renumber the edited shift', async () => {
+    await openGame();
+    await correctSelectedShift(/Remove shift/);
+
+    await correctSelectedShift(/Adjust start or end/);
+
+    expect(screen.queryByText('Undo')).toBeNull();
+  });
+
   test('"Reset to detected" restores the shifts and removes the mark', async () => {
     await openGame();
     await correctSelectedShift(/Merge with shift 2/);
@@ -150,7 +159,7 @@ describe('add', () => {
 
     await correctSelectedShift(/Add a missed shift after it/);
 
-    expect(screen.getByText('Between shifts 1 and 2')).toBeOnTheScreen();
+    expect(screen.getByText('After shift 1')).toBeOnTheScreen();
   });
 
   test('moves to the previous gap', async () => {
@@ -158,7 +167,7 @@ describe('add', () => {
 
     await pressButton('Previous gap');
 
-    expect(screen.getByText('Between shifts 1 and 2')).toBeOnTheScreen();
+    expect(screen.getByText('After shift 1')).toBeOnTheScreen();
   });
 
   test('moves to a tapped second of the game', async () => {

@@ -21,29 +21,37 @@ export function EdgeStepper({ label, second, canMoveTo, onMove }: EdgeStepperPro
   const colors = useColors();
   return (
     <View style={styles.row}>
-      <View aria-live="polite" style={styles.value}>
+      <View aria-live="polite">
         <Stat label={label} value={formatDuration(second)} spokenValue={formatSpokenDuration(second)} />
       </View>
-      {STEPS_SEC.map((stepSec) => (
-        <Touchable
-          key={stepSec}
-          aria-label={`${label} ${formatCount(Math.abs(stepSec), 'second')} ${stepSec < 0 ? 'earlier' : 'later'}`}
-          disabled={!canMoveTo(second + stepSec)}
-          onPress={() => onMove(second + stepSec)}
-          style={[styles.step, { backgroundColor: colors.surfaceElevated }]}
-        >
-          <Text variant="numeralSmall" color="primary" maxFontSizeMultiplier={1.3}>
-            {`${stepSec < 0 ? '−' : '+'}${Math.abs(stepSec)}`}
-          </Text>
-        </Touchable>
-      ))}
+      <View style={styles.steps}>
+        {STEPS_SEC.map((stepSec) => (
+          <Touchable
+            key={stepSec}
+            aria-label={`${label} ${formatCount(Math.abs(stepSec), 'second')} ${stepSec < 0 ? 'earlier' : 'later'}`}
+            disabled={!canMoveTo(second + stepSec)}
+            onPress={() => onMove(second + stepSec)}
+            style={[styles.step, { backgroundColor: colors.surfaceElevated }]}
+          >
+            <Text variant="numeralSmall" color="primary" maxFontSizeMultiplier={1.3}>
+              {`${stepSec < 0 ? '−' : '+'}${Math.abs(stepSec)}`}
+            </Text>
+          </Touchable>
+        ))}
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs + 2 },
-  value: { flex: 1 },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    rowGap: SPACING.xs,
+  },
+  steps: { flexDirection: 'row', gap: 6 },
   step: {
     width: TOUCH_TARGET_SIZE,
     height: TOUCH_TARGET_SIZE,

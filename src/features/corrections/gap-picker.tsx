@@ -12,6 +12,8 @@ import { Text } from '../../ui/text';
 import { SPACING } from '../../ui/tokens';
 import type { GameDetail } from '../game-detail/game-gate';
 
+const PLOT_HEIGHT = 52;
+
 interface GapPickerProps {
   detail: GameDetail;
   gaps: readonly Interval[];
@@ -23,9 +25,7 @@ interface GapPickerProps {
 function describePosition(shifts: readonly Interval[], interval: Interval): string {
   const earlierCount = shifts.filter((shift) => shift.endSec <= interval.startSec).length;
   if (shifts.length === 0) return 'Your first shift';
-  if (earlierCount === 0) return 'Before shift 1';
-  if (earlierCount === shifts.length) return `After shift ${earlierCount}`;
-  return `Between shifts ${earlierCount} and ${earlierCount + 1}`;
+  return earlierCount === 0 ? 'Before shift 1' : `After shift ${earlierCount}`;
 }
 
 /** The whole game, for moving a new shift to another gap. */
@@ -61,7 +61,7 @@ export function GapPicker({
             {describePosition(shifts, interval)}
           </Text>
           <Text variant="caption" isCentered>
-            Tap the strip to move it
+            Tap the timeline to move it
           </Text>
         </View>
         <IconButton
@@ -77,8 +77,8 @@ export function GapPicker({
         shifts={shifts}
         range={range}
         isMotionShown
-        plotHeight={0}
-        description="The shifts of the whole game."
+        plotHeight={PLOT_HEIGHT}
+        description="Shifts, motion and heart rate of the whole game."
         onTap={moveShiftTo}
       >
         <TimelineSelection interval={interval} range={range} />

@@ -70,6 +70,6 @@ captureScreenshots('game', {
 captureScreenshots('correction', {
   sheet: { ...PRO_GAME, prepare: (page) => pressButton(page, 'Correct this shift'), text: 'Remove shift' },
   adjust: { ...PRO_GAME, path: '/game/season-11/shift/4', text: 'Drag the handles' },
-  add: { ...PRO_GAME, path: '/game/season-11/shift/new', height: 920, text: 'Tap the strip' },
+  add: { ...PRO_GAME, path: '/game/season-11/shift/new', height: 920, text: 'Tap the timeline' },
   corrected: { ...PRO_GAME, height: 1600, prepare: mergeFirstShifts, text: 'Corrected by you' },
 });
