@@ -36,7 +36,7 @@ test('does not call a single drop an average', () => {
 });
 
 test.each([
-  [30, /^You were ready/],
+  [30, /^That is a fast recovery/],
   [29, /^Sit tall/],
   [14, /^Change earlier/],
 ])('gives the general tip for a drop of %i bpm when nothing stands out', (dropBpm, expected) => {
@@ -45,29 +45,29 @@ test.each([
 
 test.each([
   [33, /^Recovery slowed from 38 bpm early on to 33 bpm late/],
-  [34, /^You were ready/],
+  [34, /^That is a fast recovery/],
 ])('compares a late drop of %i bpm with an early one of 38', (lateDrop, expected) => {
   expect(getTips(withDrops(40, 36, 35, 35, lateDrop, lateDrop))).toEqual([expect.stringMatching(expected)]);
 });
 
 test.each([
   [31, 3, /^After shifts longer than 1:00 your heart rate fell 31 bpm, against 36 bpm/],
-  [32, 3, /^You were ready/],
-  [31, 2, /^You were ready/],
+  [32, 3, /^That is a fast recovery/],
+  [31, 2, /^That is a fast recovery/],
 ])('compares a drop of %i bpm after %i long shifts with 36 after short ones', (longDrop, count, expected) => {
   expect(getTips(alternateShifts(longDrop, count))).toEqual([expect.stringMatching(expected)]);
 });
 
 test.each([
   [3, /^You were back on the ice within a minute 3 times/],
-  [2, /^You were ready/],
+  [2, /^That is a fast recovery/],
 ])('considers %i rests shorter than a minute', (count, expected) => {
   expect(getTips([...Array(count).fill(SHORT_BENCH), {}])).toEqual([expect.stringMatching(expected)]);
 });
 
 test.each([
   [55, /^Your average shift ran 10 s over your 45 s target/],
-  [54, /^You were ready/],
+  [54, /^That is a fast recovery/],
 ])('compares an average shift of %i s with a 45 s target', (durationSec, expected) => {
   expect(getTips([{ durationSec }], 45)).toEqual([expect.stringMatching(expected)]);
 });

@@ -11,7 +11,7 @@ const MIN_OVER_TARGET_SEC = 10;
 const MAX_TIP_COUNT = 2;
 
 const LEVEL_TIPS: Record<RecoveryLevel, string> = {
-  fast: 'You were ready for each next shift. Keep this rhythm of work and rest.',
+  fast: 'That is a fast recovery. Keep this rhythm of work and rest.',
   moderate: 'Sit tall and breathe out slowly in your first minute on the bench to bring it down sooner.',
   slow: 'Change earlier, and sit tall and breathe out slowly once you reach the bench.',
 };

@@ -28,6 +28,19 @@ describe('summary', () => {
     expect(screen.getByLabelText(label)).toBeOnTheScreen();
   });
 
+  test.each([
+    [19.8, 16.2, '90 out of 100. Very even'],
+    [19.98, 16.02, '89 out of 100. Fairly even'],
+    [22.5, 13.5, '75 out of 100. Fairly even'],
+    [22.68, 13.32, '74 out of 100. Uneven'],
+  ])('shifts at %d and %d km/h have a pace of %s', async (firstKmh, secondKmh, expected) => {
+    await openGame({
+      segments: [skate(60, { speedKmh: firstKmh }), sit(90), skate(60, { speedKmh: secondKmh })],
+    });
+
+    expect(screen.getByLabelText(`Pace score: ${expected}`)).toBeOnTheScreen();
+  });
+
   test('says what time on ice, speed and distance are', async () => {
     await openGame();
 
@@ -111,6 +124,12 @@ describe('shift list', () => {
     expect(
       screen.getByLabelText('Shift 2, 1 minute 0 seconds, 15 s over target, 18.0 km/h, peak 170 bpm'),
     ).toBeOnTheScreen();
+  });
+
+  test('shows a break between two shifts', async () => {
+    await openGame({ segments: [skate(60), sit(720), skate(60)] });
+
+    expect(screen.getByText('Break · 12 min')).toBeOnTheScreen();
   });
 
   test('lists every shift on request', async () => {

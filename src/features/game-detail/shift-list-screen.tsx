@@ -35,7 +35,7 @@ function ShiftListContent({ detail }: { detail: GameDetail }): ReactNode {
         {game.correctedShifts ? (
           <CorrectedNote game={game} />
         ) : (
-          <Text variant="caption">Tap a shift to adjust, merge or remove it.</Text>
+          <Text variant="caption">Tap a row below to correct that shift.</Text>
         )}
       </Card>
       {shifts.length > 0 && (

@@ -48,7 +48,7 @@ captureScreenshots('game', {
     text: /^Shift [6-9] of/,
   },
   'long-text': { ...PRO_GAME, height: 1400, prepare: enterLongText, text: 'Won 4–3' },
-  'shift-list': { ...PRO_GAME, path: '/game/season-11/shifts', text: 'Tap a shift' },
+  'shift-list': { ...PRO_GAME, path: '/game/season-11/shifts', text: 'Tap a row' },
   edit: { ...PRO_GAME, path: '/game/season-11/edit', text: 'Without a title' },
   'edit-invalid': {
     ...PRO_GAME,
