@@ -10,7 +10,7 @@ const REPOSITORY_DIRECTORY = path.resolve(__dirname, '..');
 const WATCH = {
   name: 'the watch app',
   directory: 'watch/app',
-  sharedDirectories: ['watch/engine', 'watch/ui'],
+  sharedDirectories: ['watch/app/heart-rate', 'watch/engine', 'watch/ui'],
   capability: 'hockey_shift_tracker_watch',
   peerCapability: 'hockey_shift_tracker_phone',
 };

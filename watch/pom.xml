@@ -12,6 +12,7 @@
     <module>engine</module>
     <module>ui</module>
     <module>dev</module>
+    <module>app/heart-rate</module>
     <module>../modules/wear-data-layer/inbox</module>
   </modules>
 

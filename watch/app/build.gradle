@@ -31,7 +31,7 @@ android {
 
     sourceSets {
         main {
-            java.srcDirs 'src/main/kotlin', '../engine/src/main/kotlin', '../ui/src/main/kotlin'
+            java.srcDirs 'src/main/kotlin', 'heart-rate/src/main/kotlin', '../engine/src/main/kotlin', '../ui/src/main/kotlin'
             res.srcDir '../ui/src/main/res'
             assets.srcDir '../ui/src/main/assets'
         }
