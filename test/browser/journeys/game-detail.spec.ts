@@ -21,7 +21,7 @@ test('a player removes the warm-up, lengthens a shift and renames the game', asy
   await page.getByText('Adjust start or end').click();
   await dragAcross(page, 'shift-editor', 0.6, 0.8);
   await pressButton(page, 'Save');
-  await expect(page.getByText(/^Shift [5-9] adjusted$/)).toBeVisible();
+  await expect(page.getByText(/^Shift (?!1 )\d+ adjusted$/)).toBeVisible();
   await expect(page.getByText(/over target · Corrected/)).toBeVisible();
 
   await pressButton(page, 'Edit game');

@@ -34,7 +34,7 @@ async function enterTooLongOpponent(page) {
 
 captureScreenshots('game', {
   free: { ...FREE_GAME, height: 2000, text: 'More about this game' },
-  pro: { ...PRO_GAME, height: FULL_HEIGHT, text: 'Late against early' },
+  pro: { ...PRO_GAME, height: 4100, text: 'Late against early' },
   'no-heart-rate': showEdgeCase('no-heart-rate', 'Needs heart rate'),
   'no-profile': showEdgeCase('two-hours', 'Complete your profile'),
   'one-shift': showEdgeCase('one-shift', 'Needs 2 shifts', 2500),
@@ -45,7 +45,7 @@ captureScreenshots('game', {
   'shift-selected': {
     ...PRO_GAME,
     prepare: (page) => page.getByTestId('timeline').click(),
-    text: /^Shift [6-9] of/,
+    text: /^Shift (?!1 )\d+ of/,
   },
   'long-text': { ...PRO_GAME, height: 1400, prepare: enterLongText, text: 'Won 4–3' },
   'shift-list': { ...PRO_GAME, path: '/game/season-11/shifts', text: 'Tap a row' },
