@@ -22,6 +22,7 @@ class GameStore internal constructor(
     private val files: FileStore,
 ) {
     private val mutableRecentGames = MutableStateFlow(files.readJsonOrNull<RecentGamesFile>(FILE_NAME)?.games.orEmpty())
+    private var isOnDisk = true
 
     /** Newest first, at most 3. */
     val recentGames: StateFlow<List<RecentGame>> = mutableRecentGames
@@ -37,6 +38,16 @@ class GameStore internal constructor(
                 .filter { it.id !in deletedIds }
                 .sortedByDescending { it.startedAt }
                 .take(MAX_GAME_COUNT)
-        return files.tryWrite(FILE_NAME, encodeJson(RecentGamesFile(games = recentGames.value)))
+        writeGames()
+        return isOnDisk
+    }
+
+    /** Call when storage may have become free. */
+    internal fun retryFailedWrite() {
+        if (!isOnDisk) writeGames()
+    }
+
+    private fun writeGames() {
+        isOnDisk = files.tryWrite(FILE_NAME, encodeJson(RecentGamesFile(games = recentGames.value)))
     }
 }

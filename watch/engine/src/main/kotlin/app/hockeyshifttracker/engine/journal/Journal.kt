@@ -19,16 +19,21 @@ internal fun readJournals(files: FileStore): List<Journal> =
         .mapNotNull { files.readOrNull(it)?.let(::parseJournal) }
         .sortedBy { it.header.startedAt }
 
-/** Reads up to the first incomplete record. Returns null when there is no complete entry or the version is unknown. */
+/**
+ * Skips an incomplete or damaged entry, whose seconds are then unrecorded. Returns null when there is no valid entry or
+ * the version is unknown.
+ */
 internal fun parseJournal(content: ByteArray): Journal? {
     val lines = content.decodeToString().lineSequence()
     val header = decodeJsonOrNull<JournalHeader>(lines.first())?.takeIf { it.version == JOURNAL_VERSION } ?: return null
     var checkpoint: Checkpoint? = null
-    val rows = sortedMapOf<Int, List<Int>>()
-    for (line in lines.drop(1)) {
-        val entry = decodeJsonOrNull<JournalEntry>(line) ?: break
+    val samples = mutableListOf<Sample>()
+    for (entry in lines.drop(1).mapNotNull { decodeJsonOrNull<JournalEntry>(it) }) {
         checkpoint = entry.checkpoint
-        rows += entry.samples
+        for ((second, row) in entry.samples) {
+            while (samples.size <= second) samples += Sample.UNRECORDED
+            samples[second] = decodeJournalRow(row)
+        }
     }
-    return checkpoint?.let { Journal(header, it, rows.values.map(::decodeJournalRow)) }
+    return checkpoint?.let { Journal(header, it, samples) }
 }

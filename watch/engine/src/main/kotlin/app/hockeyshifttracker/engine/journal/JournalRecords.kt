@@ -1,5 +1,6 @@
 package app.hockeyshifttracker.engine.journal
 
+import app.hockeyshifttracker.engine.model.MAX_GAME_DURATION_SEC
 import app.hockeyshifttracker.engine.model.IsoInstant
 import app.hockeyshifttracker.engine.model.Sample
 import app.hockeyshifttracker.engine.model.accelerationByte
@@ -13,6 +14,8 @@ import kotlinx.serialization.Serializable
 
 internal const val JOURNAL_VERSION = 1
 internal const val JOURNAL_FILE_PREFIX = "journal-"
+private const val ROW_BYTE_COUNT = 7
+private val BYTE_RANGE = 0..255
 
 @Serializable
 internal data class JournalHeader(
@@ -46,7 +49,14 @@ internal data class Checkpoint(
 internal class JournalEntry(
     val checkpoint: Checkpoint,
     val samples: Map<Int, List<Int>>,
-)
+) {
+    init {
+        for ((second, row) in samples) {
+            require(second in 0 until MAX_GAME_DURATION_SEC) { "second must be in 0 until $MAX_GAME_DURATION_SEC, received $second" }
+            require(row.size == ROW_BYTE_COUNT && row.all { it in BYTE_RANGE }) { "row must hold $ROW_BYTE_COUNT bytes, received $row" }
+        }
+    }
+}
 
 internal fun encodeJournalRow(sample: Sample): List<Int> =
     with(sample) {

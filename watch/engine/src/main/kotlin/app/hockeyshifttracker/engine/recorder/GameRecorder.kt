@@ -81,10 +81,12 @@ class GameRecorder internal constructor(
             launchTicker(session)
         }
 
-    /** Besides the interrupted game, a journal remains for each game that ended while storage was full. */
+    /** Besides the interrupted game, a journal remains for each game whose End was interrupted or found storage full. */
     private fun recoverJournals() {
-        val endedGameIds = outbox.pendingGameIds.value + games.recentGames.value.map { it.id }
-        val journals = readJournals(ports.files)
+        val (queuedJournals, journals) = readJournals(ports.files).partition { it.header.id in outbox.pendingGameIds.value }
+        // The queued message may hold seconds that its journal lacks, so it must not be created again.
+        for (journal in queuedJournals) ports.files.delete(journal.header.fileName)
+        val endedGameIds = games.recentGames.value.map { it.id }
         for (journal in journals) {
             val session = createSession(journal, isRecovered = true)
             val hasEnded = journal.header.id in endedGameIds || journal != journals.last()
@@ -171,7 +173,10 @@ class GameRecorder internal constructor(
         val game = message.toRecentGame()
         games.mergeGames(listOf(game))
         val journalFileName = session.header.fileName
-        outbox.enqueueGame(message) { ports.files.delete(journalFileName) }
+        outbox.enqueueGame(message) {
+            ports.files.delete(journalFileName)
+            games.retryFailedWrite()
+        }
         mutableState.value = RecorderState.Ended(game, reason)
     }
 }
