@@ -34,6 +34,9 @@ class WatchPresenter(
     private val mutableState = MutableStateFlow(createUiState())
     private val requestChannel = Channel<PlatformRequest>(Channel.UNLIMITED)
 
+    /** A player who has declined gets only the system's dialog, which Android stops showing after two denials. */
+    private val needsHeartRateChoice: Boolean get() = !permissions.isHeartRateGranted() && !snapshot.settings.hasDeclinedHeartRate
+
     val state: StateFlow<WatchUiState> = mutableState
     val platformRequests: Flow<PlatformRequest> = requestChannel.receiveAsFlow()
 
@@ -43,14 +46,16 @@ class WatchPresenter(
 
     fun dispatch(action: WatchAction) {
         when (action) {
-            WatchAction.Back -> goBack()
+            WatchAction.Back -> popRoute()
             WatchAction.Start -> requestStart()
             WatchAction.ShowActiveGame -> if (snapshot.activeGame != null) setRoutes(Route.Game)
             WatchAction.RequestPermissions -> requestPermissions()
             WatchAction.OpenAppSettings -> requestChannel.trySend(PlatformRequest.OpenAppSettings)
-            WatchAction.PermissionRequestFinished ->
-                if (permissions.isHeartRateGranted()) startGame() else setRoutes(Route.Permission(isDenied = true))
-            WatchAction.StartWithoutHeartRate -> startGame()
+            WatchAction.PermissionRequestFinished -> if (needsHeartRateChoice) setRoutes(Route.Permission(isDenied = true)) else startGame()
+            WatchAction.StartWithoutHeartRate -> {
+                engine.settings.markHeartRateDeclined()
+                startGame()
+            }
             WatchAction.Pause -> engine.recorder.pause()
             WatchAction.Resume -> engine.recorder.resume()
             WatchAction.RequestEnd -> showConfirmation(Confirmation.END_GAME)
@@ -58,24 +63,24 @@ class WatchPresenter(
             WatchAction.SaveEmptyGame -> engine.recorder.end()
             WatchAction.DiscardEmptyGame -> engine.recorder.discard()
             WatchAction.OpenLastGame -> snapshot.lastGame?.let { setRoutes(Route.Summary(it)) } ?: setRoutes()
-            is WatchAction.OpenGame -> snapshot.recentGames.find { it.id == action.gameId }?.let { push(Route.Summary(it)) }
-            WatchAction.OpenRecentGames -> push(Route.RecentGames)
-            is WatchAction.OpenNotice -> push(Route.NoticeDetail(action.notice))
-            WatchAction.OpenSettings -> push(Route.SettingsList)
-            WatchAction.OpenTargetPicker -> push(Route.TargetPicker)
+            is WatchAction.OpenGame -> snapshot.recentGames.find { it.id == action.gameId }?.let { pushRoute(Route.Summary(it)) }
+            WatchAction.OpenRecentGames -> pushRoute(Route.RecentGames)
+            is WatchAction.OpenNotice -> pushRoute(Route.NoticeDetail(action.notice))
+            WatchAction.OpenSettings -> pushRoute(Route.SettingsList)
+            WatchAction.OpenTargetPicker -> pushRoute(Route.TargetPicker)
             is WatchAction.SelectTarget -> {
                 engine.settings.setTargetShiftSec(action.targetShiftSec)
-                remove(Route.TargetPicker)
+                removeRoute(Route.TargetPicker)
             }
             WatchAction.ToggleHaptics -> engine.settings.setHapticOn(!snapshot.settings.hapticOn)
             WatchAction.ToggleUnits ->
                 engine.settings.setUnits(if (snapshot.settings.units == Units.METRIC) Units.IMPERIAL else Units.METRIC)
             WatchAction.ForceSync -> {
                 engine.forceSync.start()
-                push(Route.Sync)
+                pushRoute(Route.Sync)
             }
             WatchAction.CancelSync -> {
-                remove(Route.Sync)
+                removeRoute(Route.Sync)
                 engine.forceSync.reset()
             }
         }
@@ -97,7 +102,7 @@ class WatchPresenter(
     private fun requestStart() {
         when {
             snapshot.activeGame != null -> setRoutes(Route.Game)
-            !permissions.isHeartRateGranted() -> setRoutes(Route.Permission(isDenied = false))
+            needsHeartRateChoice -> setRoutes(Route.Permission(isDenied = false))
             else -> requestPermissions()
         }
     }
@@ -131,24 +136,24 @@ class WatchPresenter(
                 delay(CONFIRM_ENABLE_DELAY_MS)
                 if (disabledRoute in routes) setRoutes(Route.Game, enabledRoute)
                 delay(CONFIRMATION_TIMEOUT_MS - CONFIRM_ENABLE_DELAY_MS)
-                remove(enabledRoute)
+                removeRoute(enabledRoute)
             }
     }
 
-    private fun goBack() {
+    private fun popRoute() {
         val route = routes.lastOrNull() ?: return
-        remove(route)
+        removeRoute(route)
         val isSyncFinished = createSyncState(snapshot.forceSyncState).phase != SyncPhase.RUNNING
         if (route is Route.Summary) engine.recorder.dismissEndedGame()
         if (route == Route.SettingsList && isSyncFinished) engine.forceSync.reset()
     }
 
-    private fun push(route: Route) {
+    private fun pushRoute(route: Route) {
         // A double tap opens one screen, and no two screens on the stack have the same key.
         updateRoutes(routes.filter { it::class != route::class } + route)
     }
 
-    private fun remove(route: Route) = updateRoutes(routes - route)
+    private fun removeRoute(route: Route) = updateRoutes(routes - route)
 
     private fun setRoutes(vararg newRoutes: Route) = updateRoutes(newRoutes.toList())
 

@@ -14,11 +14,13 @@ import kotlinx.serialization.Serializable
 
 private const val FILE_NAME = "settings.json"
 
+/** @property hasDeclinedHeartRate the player has chosen to start a game without the heart-rate permission */
 @Serializable
 data class Settings(
     val version: Int = 1,
     val heightCm: Double = DEFAULT_HEIGHT_CM,
     val preferences: Preferences = Preferences.DEFAULT,
+    val hasDeclinedHeartRate: Boolean = false,
 ) {
     val units: Units get() = preferences.units.value
     val targetShiftSec: Int? get() = preferences.targetShiftSec.value
@@ -40,6 +42,10 @@ class SettingsStore internal constructor(
     fun setTargetShiftSec(value: Int?): Unit = changePreferences { copy(targetShiftSec = targetShiftSec.changeTo(value, clock.wallTime)) }
 
     fun setHapticOn(value: Boolean): Unit = changePreferences { copy(hapticOn = hapticOn.changeTo(value, clock.wallTime)) }
+
+    fun markHeartRateDeclined() {
+        scope.launch { saveSettings(state.value.copy(hasDeclinedHeartRate = true)) }
+    }
 
     /** Returns whether the result is on disk. */
     internal fun mergeFromPhone(

@@ -74,4 +74,28 @@ class PermissionFlowTest : PresenterFixture() {
 
         assertEquals(listOf<PlatformRequest>(PlatformRequest.OpenAppSettings), platformRequests)
     }
+
+    @Test
+    fun `Start skips the rationale once the player has played without heart rate`() {
+        playWithoutHeartRate()
+
+        dispatch(WatchAction.Start)
+
+        assertEquals(listOf<PlatformRequest>(PlatformRequest.RequestPermissions(listOf(BODY_SENSORS))), platformRequests)
+    }
+
+    @Test
+    fun `a denial starts the game once the player has played without heart rate`() {
+        playWithoutHeartRate()
+
+        dispatch(WatchAction.Start, WatchAction.PermissionRequestFinished)
+
+        assertIs<GameState>(screen)
+    }
+
+    private fun playWithoutHeartRate() {
+        dispatch(WatchAction.Start, WatchAction.StartWithoutHeartRate, WatchAction.DiscardEmptyGame)
+        watch.restartProcess()
+        presenter = createPresenter()
+    }
 }
