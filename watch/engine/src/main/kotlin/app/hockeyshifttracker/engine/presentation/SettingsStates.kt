@@ -15,13 +15,19 @@ internal fun createSettingsState(snapshot: EngineSnapshot): SettingsState =
                 Units.METRIC -> "Metric"
                 Units.IMPERIAL -> "Imperial"
             },
-        syncStatus =
-            if (snapshot.forceSyncState == ForceSyncState.Idle) {
-                describePendingGames(snapshot.pendingGameIds.size) ?: "Nothing to sync"
-            } else {
-                createSyncState(snapshot.forceSyncState).message
-            },
+        syncStatus = describeSyncStatus(snapshot.forceSyncState, snapshot.pendingGameIds.size),
     )
+
+/** A game that ended after a successful sync replaces that sync's result. */
+private fun describeSyncStatus(
+    state: ForceSyncState,
+    pendingGameCount: Int,
+): String =
+    when (state) {
+        ForceSyncState.Idle -> describePendingGames(pendingGameCount) ?: "Nothing to sync"
+        is ForceSyncState.Sent -> describePendingGames(pendingGameCount) ?: createSyncState(state).message
+        else -> createSyncState(state).message
+    }
 
 internal fun createTargetPickerState(selectedTargetSec: Int?): TargetPickerState =
     TargetPickerState(

@@ -85,18 +85,16 @@ fun createComplicationContent(snapshot: EngineSnapshot): ComplicationContent {
     if (game == null) return idleContent
     return idleContent.copy(
         title =
-            if (game.isPaused) {
-                "Paused"
-            } else if (game.isOnIce) {
-                "Ice"
-            } else {
-                "Bench"
+            when {
+                game.isPaused -> "Paused"
+                game.isOnIce -> "Ice"
+                else -> "Bench"
             },
-        text = if (game.isPaused) formatDuration(game.timerSec ?: 0) else formatDuration(0),
+        text = formatDuration(if (game.isTimerStopped) game.timerSec ?: 0 else 0),
         timerStartEpochMs = calculateTimerStartEpochMs(game),
         // Before API 33 the value cannot follow the timer. It then changes once, when the shift reaches the target.
         progressSec = if (targetShiftSec != null && game.targetProgress == 1.0) targetShiftSec.toFloat() else 0f,
-        isProgressRunning = game.isOnIce && !game.isPaused && targetShiftSec != null,
+        isProgressRunning = game.isOnIce && !game.isTimerStopped && targetShiftSec != null,
         contentDescription = describeGameStatus(game),
     )
 }
@@ -104,8 +102,11 @@ fun createComplicationContent(snapshot: EngineSnapshot): ComplicationContent {
 internal fun createOngoingActivityContent(snapshot: EngineSnapshot): OngoingActivityContent? =
     snapshot.activeGame?.let { OngoingActivityContent(APP_NAME, describeGameStatus(it), calculateTimerStartEpochMs(it)) }
 
+/** The timers count recorded seconds only. */
+private val LiveGame.isTimerStopped: Boolean get() = isPaused || isMotionMissing
+
 /** The result is constant while the timer runs, and null while it does not. */
 private fun calculateTimerStartEpochMs(game: LiveGame): Long? {
-    val timerSec = game.timerSec?.takeUnless { game.isPaused } ?: return null
+    val timerSec = game.timerSec?.takeUnless { game.isTimerStopped } ?: return null
     return game.startedAt.plusSeconds((game.elapsedSec - timerSec).toLong()).toEpochMilli()
 }

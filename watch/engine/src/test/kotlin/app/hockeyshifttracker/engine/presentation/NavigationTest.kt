@@ -145,4 +145,16 @@ class NavigationTest : PresenterFixture() {
 
         assertEquals("Nothing to sync", assertIs<SettingsState>(screen).syncStatus)
     }
+
+    @Test
+    fun `Settings shows a waiting game rather than the result of an earlier Force Sync`() {
+        dispatch(WatchAction.OpenSettings, WatchAction.ForceSync)
+        watch.phone.isInRange = false
+        startGame()
+        endGame()
+
+        dispatch(WatchAction.Back, WatchAction.OpenSettings)
+
+        assertEquals("1 game to sync", assertIs<SettingsState>(screen).syncStatus)
+    }
 }

@@ -157,6 +157,16 @@ class SurfacePresenterTest : PresenterFixture() {
     }
 
     @Test
+    fun `the complication does not update while the accelerometer is silent`() {
+        startGame(GameScript().sit(10).skate(20).dropOut(15))
+        val updates = recordUpdates(surfaces.complication)
+
+        watch.advanceBy(60_000)
+
+        assertEquals(emptyList(), updates)
+    }
+
+    @Test
     fun `the ongoing activity follows the state of the game`() {
         val updates = recordUpdates(surfaces.ongoingActivity)
 
