@@ -1,5 +1,6 @@
 package app.hockeyshifttracker.dev.replay
 
+import app.hockeyshifttracker.engine.recorder.EndReason
 import java.io.File
 import java.io.IOException
 import kotlin.system.exitProcess
@@ -30,7 +31,8 @@ internal fun runReplay(
     output.append(options.format.header)
     for (file in options.files) {
         try {
-            output.append(options.format.formatGame(getRecordingName(file), loadGame(file)))
+            val game = loadGame(file) { reason -> errors.append("${file.path}: ${describeAutomaticEnd(reason)}\n") }
+            output.append(options.format.formatGame(getRecordingName(file), game))
         } catch (error: IOException) {
             errors.append("${error.message}\n")
             exitCode = EXIT_BAD_FILE
@@ -38,6 +40,9 @@ internal fun runReplay(
     }
     return exitCode
 }
+
+private fun describeAutomaticEnd(reason: EndReason): String =
+    "the game ended at the ${reason.name.lowercase().replace('_', ' ')}; any later row is ignored"
 
 private class ReplayOptions(
     val format: ReplayFormat,

@@ -1,5 +1,6 @@
 package app.hockeyshifttracker.dev.replay
 
+import app.hockeyshifttracker.engine.presentation.formatDuration
 import app.hockeyshifttracker.engine.analysis.GameSummary
 import app.hockeyshifttracker.engine.analysis.ShiftStats
 import app.hockeyshifttracker.engine.messages.GameMessage
@@ -70,7 +71,5 @@ private fun listSummaryValues(summary: GameSummary): Map<String, String?> =
         "Recovery score" to summary.recoveryScore?.toString(),
         "Pace score" to summary.paceScore?.toString(),
     )
-
-private fun formatDuration(durationSec: Int): String = "%d:%02d".format(Locale.ROOT, durationSec / 60, durationSec % 60)
 
 private fun formatDecimal(value: Double): String = "%.1f".format(Locale.ROOT, value)

@@ -12,6 +12,8 @@ import kotlin.test.assertContains
 import kotlin.test.assertEquals
 import kotlin.test.assertTrue
 
+private const val HEADER = "timeMs,accelMagnitude,heartRateBpm\n"
+
 class ReplayTest {
     @TempDir
     lateinit var directory: File
@@ -20,7 +22,7 @@ class ReplayTest {
     private val errors = StringBuilder()
     private val outputLines get() = output.trimEnd().lines()
     private val recordingCsv =
-        "timeMs,accelMagnitude,heartRateBpm\n" +
+        HEADER +
             GameScript()
                 .sit(20)
                 .skate(40)
@@ -36,6 +38,11 @@ class ReplayTest {
         name: String,
         content: String = recordingCsv,
     ) = File(directory, name).apply { writeText(content) }.path
+
+    private fun writeRows(
+        rowCount: Int,
+        createRow: (index: Int) -> String,
+    ) = writeFile("game.csv", HEADER + List(rowCount, createRow).joinToString("\n"))
 
     private fun replay(vararg arguments: String) = runReplay(arguments.toList(), output.clear(), errors)
 
@@ -87,7 +94,7 @@ class ReplayTest {
 
     @Test
     fun `names the file and line of a bad row`() {
-        val path = writeFile("bad.csv", "timeMs,accelMagnitude,heartRateBpm\n0,9.8,\n50,fast,\n")
+        val path = writeFile("bad.csv", "${HEADER}0,9.8,\n50,fast,\n")
         assertEquals(1, replay(path))
         assertContains(errors, "$path:3: accelMagnitude")
     }
@@ -97,6 +104,51 @@ class ReplayTest {
         val path = writeFile("bad.json", "{\n\"version\": 1,\n\"id\": [\n}")
         assertEquals(1, replay(path))
         assertContains(errors, "$path:3:")
+    }
+
+    @Test
+    fun `reads a game message that was saved with a BOM`() {
+        replay("--format", "message", writeFile("game.csv"))
+        assertEquals(0, replay(writeFile("game.json", "\uFEFF$output")))
+    }
+
+    @Test
+    fun `names the file of a game message that ends inside a quoted number`() {
+        val path = writeFile("bad.json", "{\"version\":\"1")
+        assertEquals(1, replay(path))
+        assertContains(errors, "$path:1:")
+    }
+
+    @Test
+    fun `rejects a magnitude that no accelerometer reports`() {
+        val path = writeFile("bad.csv", "${HEADER}0,9.8,\n50,1e308,\n100,9.8,\n150,9.8,\n")
+        assertEquals(1, replay(path))
+        assertContains(errors, "$path:3: accelMagnitude")
+    }
+
+    @Test
+    fun `rejects magnitudes in g`() {
+        assertEquals(1, replay(writeRows(rowCount = 100) { "${it * 50},1.02," }))
+        assertContains(errors, "accelMagnitude must be in m/s² and include gravity")
+    }
+
+    @Test
+    fun `rejects times in seconds`() {
+        assertEquals(1, replay(writeRows(rowCount = 100) { "${it * 0.05},9.8," }))
+        assertContains(errors, "timeMs must be in milliseconds")
+    }
+
+    @Test
+    fun `rejects one row per second`() {
+        assertEquals(1, replay(writeRows(rowCount = 100) { "${it * 1_000},9.8," }))
+        assertContains(errors, "timeMs must be in milliseconds")
+    }
+
+    @Test
+    fun `reports the rows that follow an automatic end`() {
+        val path = writeFile("long.csv", recordingCsv + "5000000,9.8,\n")
+        assertEquals(0, replay(path))
+        assertEquals("$path: the game ended at the inactivity timeout; any later row is ignored\n", errors.toString())
     }
 
     @Test

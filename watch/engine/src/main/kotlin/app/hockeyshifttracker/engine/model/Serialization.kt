@@ -21,14 +21,19 @@ val WatchJson: Json =
 
 inline fun <reified T> encodeJson(value: T): ByteArray = WatchJson.encodeToString(value).encodeToByteArray()
 
-/** Returns null when [json] is malformed or fails the validation in [T]'s constructor. */
-inline fun <reified T> decodeJsonOrNull(json: String): T? =
+/** @throws IllegalArgumentException when [json] is malformed or fails the validation in [T]'s constructor */
+inline fun <reified T> decodeJson(json: String): T =
     try {
         WatchJson.decodeFromString<T>(json)
-    } catch (_: IllegalArgumentException) {
-        null
-    } catch (_: IndexOutOfBoundsException) {
+    } catch (error: IndexOutOfBoundsException) {
         // kotlinx.serialization 1.8 throws this when the input ends inside a quoted number, such as a map key.
+        throw SerializationException("unexpected end of the JSON input", error)
+    }
+
+inline fun <reified T> decodeJsonOrNull(json: String): T? =
+    try {
+        decodeJson<T>(json)
+    } catch (_: IllegalArgumentException) {
         null
     }
 

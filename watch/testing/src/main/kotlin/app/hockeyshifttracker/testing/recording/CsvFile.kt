@@ -5,7 +5,7 @@ import java.io.IOException
 import java.io.InputStream
 import java.util.zip.GZIPInputStream
 
-private const val BYTE_ORDER_MARK = "\uFEFF"
+const val BYTE_ORDER_MARK = "\uFEFF"
 private const val MAX_QUOTED_LENGTH = 40
 
 /** The message starts with `FILE:LINE:`. */
