@@ -12,9 +12,7 @@ const val MINUTE_MS = 60_000L
 
 val FakeWatch.liveGame get() = assertIs<RecorderState.Active>(engine.recorder.state.value).game
 val FakeWatch.endedState get() = assertIs<RecorderState.Ended>(engine.recorder.state.value)
-val FakeWatch.recentGameIds get() =
-    engine.games.recentGames.value
-        .map { it.id }
+val FakeWatch.recentGameIds get() = engine.games.recentGames.value.map { it.id }
 
 fun startGame() = FakeWatch().apply { engine.recorder.start() }
 
@@ -32,14 +30,7 @@ fun FakeWatch.endGame(): GameMessage {
 /** Returns the games' ids, oldest first. */
 fun FakeWatch.recordShortGames(gameCount: Int) =
     List(gameCount) {
-        recordGame(
-            GameScript()
-                .sit(5)
-                .skate(20)
-                .sit(5)
-                .build()
-                .recording,
-        )
+        recordGame(GameScript().sit(5).skate(20).sit(5).build().recording)
         endedState.game.id
     }
 

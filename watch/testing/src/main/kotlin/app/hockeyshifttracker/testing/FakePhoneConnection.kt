@@ -5,7 +5,7 @@ import app.hockeyshifttracker.engine.messages.GAME_PATH_PREFIX
 import app.hockeyshifttracker.engine.messages.GameMessage
 import app.hockeyshifttracker.engine.messages.STATUS_PATH
 import app.hockeyshifttracker.engine.messages.StatusMessage
-import app.hockeyshifttracker.engine.model.WatchJson
+import app.hockeyshifttracker.engine.model.decodeJson
 import app.hockeyshifttracker.engine.model.encodeJson
 import app.hockeyshifttracker.engine.ports.PhoneConnection
 import kotlinx.coroutines.delay
@@ -26,14 +26,8 @@ class FakePhoneConnection : PhoneConnection {
     /** Every request that reached the phone, in order. */
     val requests: MutableList<Request> = mutableListOf()
 
-    val games: List<GameMessage> get() =
-        requests
-            .filter {
-                it.path.startsWith(
-                    GAME_PATH_PREFIX,
-                )
-            }.map { WatchJson.decodeFromString(it.json) }
-    val statuses: List<StatusMessage> get() = requests.filter { it.path == STATUS_PATH }.map { WatchJson.decodeFromString(it.json) }
+    val games: List<GameMessage> get() = requests.filter { it.path.startsWith(GAME_PATH_PREFIX) }.map { decodeJson(it.json) }
+    val statuses: List<StatusMessage> get() = requests.filter { it.path == STATUS_PATH }.map { decodeJson(it.json) }
 
     override suspend fun isNearby(): Boolean = isInRange
 

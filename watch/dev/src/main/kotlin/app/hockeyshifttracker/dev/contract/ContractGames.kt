@@ -36,13 +36,7 @@ private val SPECIAL_GAMES: Map<String, FakeWatch.() -> Unit> =
         "no-heart-rate" to { play(generateGame(seed = 21, createOptions().copy(sensors = SensorOptions(hasHeartRate = false)))) },
         "one-shift" to {
             engine.settings.setTargetShiftSec(null)
-            play(
-                GameScript(seed = 22)
-                    .sit(40)
-                    .skate(55)
-                    .sit(120)
-                    .build(),
-            )
+            play(GameScript(seed = 22).sit(40).skate(55).sit(120).build())
         },
         "no-shift" to { play(GameScript(seed = 23).sit(300).build()) },
         "warm-up" to { play(generateGame(seed = 24, createOptions().copy(warmUpSec = 300, intermissionSec = 180))) },
@@ -51,13 +45,7 @@ private val SPECIAL_GAMES: Map<String, FakeWatch.() -> Unit> =
         "four-hours" to {
             play(generateGame(seed = 28, createOptions().copy(periodCount = 10, periodSec = 1_295, intermissionSec = 150)))
             // A shift in the last 100 s, so that the duration limit trims nothing.
-            play(
-                GameScript(seed = 28)
-                    .sit(10)
-                    .skate(50)
-                    .sit(40)
-                    .build(),
-            )
+            play(GameScript(seed = 28).sit(10).skate(50).sit(40).build())
         },
     )
 

@@ -1,11 +1,11 @@
 package app.hockeyshifttracker.dev.replay
 
-import app.hockeyshifttracker.testing.recording.BYTE_ORDER_MARK
-import app.hockeyshifttracker.engine.recorder.RecorderState
-import app.hockeyshifttracker.engine.recorder.EndReason
 import app.hockeyshifttracker.engine.messages.GameMessage
 import app.hockeyshifttracker.engine.model.decodeJson
+import app.hockeyshifttracker.engine.recorder.EndReason
+import app.hockeyshifttracker.engine.recorder.RecorderState
 import app.hockeyshifttracker.testing.FakeWatch
+import app.hockeyshifttracker.testing.recording.BYTE_ORDER_MARK
 import app.hockeyshifttracker.testing.recording.RecordingFormatException
 import app.hockeyshifttracker.testing.recording.readRecording
 import java.io.File
@@ -15,11 +15,7 @@ import java.util.UUID
 private val JSON_ERROR_OFFSET = Regex("at offset (\\d+)")
 
 /** The file's name without `.gz`, `.csv` and `.json`. */
-internal fun getRecordingName(file: File): String =
-    file.name
-        .removeSuffix(".gz")
-        .removeSuffix(".csv")
-        .removeSuffix(".json")
+internal fun getRecordingName(file: File): String = file.name.removeSuffix(".gz").removeSuffix(".csv").removeSuffix(".json")
 
 /**
  * Reads a `.json` file as a game message, and runs any other through the recorder.

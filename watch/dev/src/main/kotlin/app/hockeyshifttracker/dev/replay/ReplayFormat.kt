@@ -1,10 +1,10 @@
 package app.hockeyshifttracker.dev.replay
 
-import app.hockeyshifttracker.engine.presentation.formatDuration
 import app.hockeyshifttracker.engine.analysis.GameSummary
 import app.hockeyshifttracker.engine.analysis.ShiftStats
 import app.hockeyshifttracker.engine.messages.GameMessage
 import app.hockeyshifttracker.engine.model.WatchJson
+import app.hockeyshifttracker.engine.presentation.formatDuration
 import java.util.Locale
 
 private const val MISSING_VALUE = "-"

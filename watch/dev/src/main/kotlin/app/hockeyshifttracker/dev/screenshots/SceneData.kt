@@ -31,8 +31,7 @@ internal val LAST_GAME = RECENT_GAMES.first()
 internal val EMPTY_GAME =
     with(FakeWatch()) {
         recordGame(GameScript().sit(30).build().recording)
-        engine.games.recentGames.value
-            .single()
+        engine.games.recentGames.value.single()
     }
 
 internal val NO_GAMES = EngineSnapshot(RecorderState.Idle, Settings(), emptyList(), emptySet(), ForceSyncState.Idle, null)

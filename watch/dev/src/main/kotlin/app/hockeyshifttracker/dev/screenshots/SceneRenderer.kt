@@ -16,7 +16,6 @@ import androidx.compose.ui.test.performTouchInput
 import androidx.compose.ui.test.runDesktopComposeUiTest
 import androidx.compose.ui.test.swipeLeft
 import androidx.compose.ui.unit.Density
-import androidx.compose.ui.unit.dp
 import app.hockeyshifttracker.ui.components.MAX_FONT_SCALE
 import app.hockeyshifttracker.ui.screens.PAUSE_HOLD_DURATION_MS
 

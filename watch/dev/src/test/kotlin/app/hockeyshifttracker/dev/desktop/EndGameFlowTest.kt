@@ -64,10 +64,7 @@ class EndGameFlowTest {
 
             endGame()
 
-            val summary =
-                watch.engine.games.recentGames.value
-                    .single()
-                    .summary
+            val summary = watch.engine.games.recentGames.value.single().summary
             assertShows("Time on ice 1 minute ${summary.toiSec - 60} seconds", "2 shifts", "Average shift", "Distance", "Average speed")
             assertShows("Recovery score ${summary.recoveryScore} of 100", "Pace score ${summary.paceScore} of 100", "Saved to phone")
         }

@@ -48,11 +48,7 @@ class WatchDriver(
         val matcher = matchLabel(label) and hasClickAction()
         val scrollableNode = ui.onAllNodes(hasScrollAction()).fetchSemanticsNodes().singleOrNull()
         if (scrollableNode != null) {
-            val distancePx =
-                ui
-                    .onNode(matcher)
-                    .fetchSemanticsNode()
-                    .positionInRoot.y - scrollableNode.size.height / 3
+            val distancePx = ui.onNode(matcher).fetchSemanticsNode().positionInRoot.y - scrollableNode.size.height / 3
             ui.onNode(hasScrollAction()).performSemanticsAction(SemanticsActions.ScrollBy) { it(0f, distancePx) }
         }
         ui.onNode(matcher).performTouchInput { click() }
@@ -100,11 +96,7 @@ class WatchDriver(
 
     private fun matchLabel(label: String): SemanticsMatcher =
         SemanticsMatcher("text or content description starts with \"$label\"") { node ->
-            val texts =
-                node.config
-                    .getOrNull(SemanticsProperties.Text)
-                    .orEmpty()
-                    .map { it.text }
+            val texts = node.config.getOrNull(SemanticsProperties.Text).orEmpty().map { it.text }
             val descriptions = node.config.getOrNull(SemanticsProperties.ContentDescription).orEmpty()
             (texts + descriptions).any { it.startsWith(label) }
         }
@@ -128,10 +120,4 @@ fun runGameTest(block: WatchDriver.() -> Unit): Unit =
         block()
     }
 
-fun createTwoShifts(): GameScript =
-    GameScript()
-        .sit(10)
-        .skate(40)
-        .sit(90)
-        .skate(50)
-        .sit(75)
+fun createTwoShifts(): GameScript = GameScript().sit(10).skate(40).sit(90).skate(50).sit(75)

@@ -57,9 +57,7 @@ class ShiftDetector {
         intensity += INTENSITY_SMOOTHING * (evidence - intensity)
         rule.addSecond(second, isHigh = intensity > INTENSITY_THRESHOLD)
         val bout = rule.bout
-        if (bout !=
-            null
-        ) {
+        if (bout != null) {
             followSkating(samples, bout)
         } else {
             followBench(samples, earliestResumeSec = rule.highStreakStartSec ?: (second + 1))

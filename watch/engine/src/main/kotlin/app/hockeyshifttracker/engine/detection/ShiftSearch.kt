@@ -53,23 +53,17 @@ internal class ShiftSearch {
         bestPath = selectBetter(bestPath, skatingPath)
     }
 
-    fun getBestShifts(): List<Interval> =
-        generateSequence(bestPath) {
-            it.previous
-        }.map { Interval(it.startSec, it.endSec) }.toList().asReversed()
+    fun getBestShifts(): List<Interval> {
+        val newestFirst = generateSequence(bestPath) { it.previous }.map { Interval(it.startSec, it.endSec) }
+        return newestFirst.toList().asReversed()
+    }
 
     /** The start of the shift in progress; null when skating in the latest second scores over [maxDeficit] below the best. */
     fun findOngoingStartSec(maxDeficit: Double): Int? =
         resumablePaths.lastOrNull()?.takeIf { getScore(bestPath) - it.score <= maxDeficit }?.startSec
 
     private fun calculateStoppageCost(durationSec: Int): Double =
-        if (durationSec ==
-            0
-        ) {
-            0.0
-        } else {
-            STOPPAGE_COST + STOPPAGE_COST_PER_SEC * durationSec
-        }
+        if (durationSec == 0) 0.0 else STOPPAGE_COST + STOPPAGE_COST_PER_SEC * durationSec
 
     private fun selectBetter(
         path: Path?,

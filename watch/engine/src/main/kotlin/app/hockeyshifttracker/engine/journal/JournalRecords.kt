@@ -1,7 +1,7 @@
 package app.hockeyshifttracker.engine.journal
 
-import app.hockeyshifttracker.engine.model.MAX_GAME_DURATION_SEC
 import app.hockeyshifttracker.engine.model.IsoInstant
+import app.hockeyshifttracker.engine.model.MAX_GAME_DURATION_SEC
 import app.hockeyshifttracker.engine.model.Sample
 import app.hockeyshifttracker.engine.model.accelerationByte
 import app.hockeyshifttracker.engine.model.cadenceByte

@@ -1,7 +1,5 @@
 package app.hockeyshifttracker.engine.presentation
 
-import app.hockeyshifttracker.engine.sync.ForceSync
-
 sealed interface WatchAction {
     data object Back : WatchAction
 

@@ -16,22 +16,12 @@ import kotlin.test.assertNull
 
 /** Sensor conditions from Start to the game message, through the real recorder. */
 class RecordedGameTest {
-    private val oneShift =
-        GameScript()
-            .sit(20)
-            .skate(50)
-            .sit(100)
-            .build()
-            .recording
+    private val oneShift = GameScript().sit(20).skate(50).sit(100).build().recording
 
     private fun recordGame(
         recording: Recording,
         watch: FakeWatch = FakeWatch(),
-    ): GameMessage =
-        watch
-            .apply { recordGame(recording) }
-            .phone.games
-            .single()
+    ): GameMessage = watch.apply { recordGame(recording) }.phone.games.single()
 
     private fun generatePeriod(sensors: SensorOptions) = generateGame(seed = 3, GameOptions(periodCount = 1, sensors = sensors)).recording
 
@@ -42,14 +32,7 @@ class RecordedGameTest {
 
     @Test
     fun `acceptance 2 - walking for 20 s and sitting for 20 s gives one shift of 20 s`() {
-        val game =
-            recordGame(
-                GameScript()
-                    .walk(20)
-                    .sit(20)
-                    .build()
-                    .recording,
-            )
+        val game = recordGame(GameScript().walk(20).sit(20).build().recording)
 
         assertShiftsMatch(listOf(Interval(0, 20)), game.shifts)
     }
@@ -93,27 +76,14 @@ class RecordedGameTest {
         watch.engine.recorder.end()
 
         val expectedScore = assertNotNull(recordGame(oneShift).analyze().summary.recoveryScore)
-        assertEquals(
-            expectedScore,
-            watch.phone.games
-                .single()
-                .analyze()
-                .summary.recoveryScore,
-        )
+        assertEquals(expectedScore, watch.phone.games.single().analyze().summary.recoveryScore)
     }
 
     @Test
     fun `gives a peak of 168 for the heart rates 165, 0, 0, 255, 168`() {
         val game = recordGame(oneShift.replaceHeartRates(mapOf(40 to 165, 41 to 0, 42 to 0, 43 to 255, 44 to 168)))
 
-        assertEquals(
-            168,
-            game
-                .analyze()
-                .shifts
-                .single()
-                .peakHr,
-        )
+        assertEquals(168, game.analyze().shifts.single().peakHr)
     }
 
     @Test

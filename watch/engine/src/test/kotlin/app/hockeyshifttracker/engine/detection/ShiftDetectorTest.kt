@@ -11,13 +11,7 @@ import kotlin.test.assertNull
 import kotlin.test.assertTrue
 
 class ShiftDetectorTest {
-    private fun createSamples(script: GameScript.() -> Unit) =
-        GameScript()
-            .sit(20)
-            .apply(script)
-            .build()
-            .recording
-            .toSamples()
+    private fun createSamples(script: GameScript.() -> Unit) = GameScript().sit(20).apply(script).build().recording.toSamples()
 
     /** The detection after 20 s of sitting and then [script]. */
     private fun detect(script: GameScript.() -> Unit) = ShiftDetector().update(createSamples(script))

@@ -11,15 +11,7 @@ import kotlin.test.assertNotNull
 class JournalTest {
     private val files = FakeFileStore()
     private val header = JournalHeader(JOURNAL_VERSION, "game-1", Instant.EPOCH, utcOffsetMin = 0)
-    private val samples =
-        GameScript(seed = 7)
-            .sit(4)
-            .skate(12)
-            .dropOut(6)
-            .sit(2)
-            .build()
-            .recording
-            .toSamples()
+    private val samples = GameScript(seed = 7).sit(4).skate(12).dropOut(6).sit(2).build().recording.toSamples()
 
     /** Writes 4 samples per entry, and returns the file's size after each. */
     private fun writeJournal(): List<Int> {

@@ -23,13 +23,7 @@ class GameMessageTest {
         val watch = FakeWatch()
         val options = GameOptions(periodCount = 3 * hourCount, intermissionSec = 0, player = Player(meanShiftSec = 30, meanBenchSec = 50))
         watch.recordGame(generateGame(seed = 1, options).recording)
-        assertNear(
-            3_600 * hourCount,
-            watch.phone.games
-                .single()
-                .durationSec,
-            tolerance = 60,
-        )
+        assertNear(3_600 * hourCount, watch.phone.games.single().durationSec, tolerance = 60)
         return encodeJson(watch.phone.games.single()).size
     }
 

@@ -23,14 +23,7 @@ class SurfacePresenterTest : PresenterFixture() {
     }
 
     private fun playTwoShiftGame() {
-        startGame(
-            GameScript()
-                .sit(10)
-                .skate(40)
-                .sit(120)
-                .skate(40)
-                .sit(120),
-        )
+        startGame(GameScript().sit(10).skate(40).sit(120).skate(40).sit(120))
         endGame()
     }
 
@@ -59,10 +52,7 @@ class SurfacePresenterTest : PresenterFixture() {
 
         playTwoShiftGame()
 
-        val summary =
-            watch.engine.games.recentGames.value
-                .single()
-                .summary
+        val summary = watch.engine.games.recentGames.value.single().summary
         assertEquals(formatDuration(summary.toiSec), updates.single().headline)
         assertEquals("2 shifts · ${summary.distanceM.roundToInt()} m", updates.single().caption)
     }
@@ -78,9 +68,7 @@ class SurfacePresenterTest : PresenterFixture() {
 
         assertEquals(
             formatDuration(
-                watch.engine.games.recentGames.value
-                    .single()
-                    .summary.toiSec,
+                watch.engine.games.recentGames.value.single().summary.toiSec,
             ),
             complication.text,
         )
@@ -89,10 +77,7 @@ class SurfacePresenterTest : PresenterFixture() {
 
     @Test
     fun `the complication counts up from the start of the shift`() {
-        val shiftStartEpochMs =
-            watch.clock.wallTime
-                .plusSeconds(10)
-                .toEpochMilli()
+        val shiftStartEpochMs = watch.clock.wallTime.plusSeconds(10).toEpochMilli()
 
         startGame(GameScript().sit(10).skate(30))
 
@@ -141,13 +126,7 @@ class SurfacePresenterTest : PresenterFixture() {
     @Test
     fun `the complication does not update while its timer runs`() {
         dispatch(WatchAction.Start)
-        watch.load(
-            GameScript()
-                .sit(10)
-                .skate(40)
-                .build()
-                .recording,
-        )
+        watch.load(GameScript().sit(10).skate(40).build().recording)
         watch.advanceBy(20_000)
         val updates = recordUpdates(surfaces.complication)
 

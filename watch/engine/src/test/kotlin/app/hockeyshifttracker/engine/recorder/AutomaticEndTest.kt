@@ -34,13 +34,7 @@ class AutomaticEndTest {
         val game = watch.phone.games.single()
         assertEquals(EndReason.INACTIVITY_TIMEOUT, watch.endedState.reason)
         assertEquals(game.shifts.single().endSec + 61, game.durationSec)
-        assertNotNull(
-            game
-                .analyze()
-                .shifts
-                .single()
-                .hr60sAfter,
-        )
+        assertNotNull(game.analyze().shifts.single().hr60sAfter)
     }
 
     @Test
@@ -79,25 +73,13 @@ class AutomaticEndTest {
     @Test
     fun `keeps a game without a shift that reaches 4 hours`() {
         watch.advanceBy(241 * MINUTE_MS)
-        assertEquals(
-            MAX_GAME_DURATION_SEC,
-            watch.phone.games
-                .single()
-                .durationSec,
-        )
+        assertEquals(MAX_GAME_DURATION_SEC, watch.phone.games.single().durationSec)
     }
 
     @Test
     fun `cuts a shift in progress at 4 hours`() {
         watch.advanceBy(239 * MINUTE_MS)
         watch.playScript { sit(20).skate(90) }
-        assertEquals(
-            MAX_GAME_DURATION_SEC,
-            watch.phone.games
-                .single()
-                .shifts
-                .single()
-                .endSec,
-        )
+        assertEquals(MAX_GAME_DURATION_SEC, watch.phone.games.single().shifts.single().endSec)
     }
 }

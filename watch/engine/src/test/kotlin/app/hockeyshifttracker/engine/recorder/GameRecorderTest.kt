@@ -126,14 +126,7 @@ class GameRecorderTest {
     @Test
     fun `closes the current shift when the game ends on the ice`() {
         watch.playScript { sit(10).skate(30) }
-        assertEquals(
-            40,
-            watch
-                .endGame()
-                .shifts
-                .single()
-                .endSec,
-        )
+        assertEquals(40, watch.endGame().shifts.single().endSec)
     }
 
     @Test

@@ -73,14 +73,7 @@ class LiveGameTest {
 
     @Test
     fun `records shifts without the heart-rate permission`() {
-        watch.play(
-            GameScript(sensors = SensorOptions(hasHeartRate = false))
-                .sit(20)
-                .skate(50)
-                .sit(90)
-                .build()
-                .recording,
-        )
+        watch.play(GameScript(sensors = SensorOptions(hasHeartRate = false)).sit(20).skate(50).sit(90).build().recording)
         val summary = watch.endGame().analyze().summary
         assertEquals(1, summary.shiftCount)
         assertNull(summary.recoveryScore)

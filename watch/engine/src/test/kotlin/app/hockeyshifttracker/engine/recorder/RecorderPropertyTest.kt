@@ -63,10 +63,7 @@ class RecorderPropertyTest {
             val watches = listOf(FakeWatch(), FakeWatch().apply { sensors.batchIntervalMs = Random(seed).nextLong(20, 5_001) })
             val (expected, actual) =
                 watches.map {
-                    it
-                        .apply { recordGame(recording) }
-                        .phone.games
-                        .single()
+                    it.apply { recordGame(recording) }.phone.games.single()
                 }
             assertEquals(expected, actual, "seed = $seed")
         }

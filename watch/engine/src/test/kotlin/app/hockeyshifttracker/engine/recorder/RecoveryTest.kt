@@ -107,12 +107,7 @@ class RecoveryTest {
         watch.playShifts(3)
         watch.reboot(downtimeMs = 12 * 60 * MINUTE_MS)
         assertEquals(EndReason.INACTIVITY_TIMEOUT, watch.endedState.reason)
-        assertEquals(
-            3,
-            watch.phone.games
-                .single()
-                .shifts.size,
-        )
+        assertEquals(3, watch.phone.games.single().shifts.size)
     }
 
     @Test
@@ -122,12 +117,7 @@ class RecoveryTest {
         watch.playShifts(1)
         watch.engine.recorder.pause()
         watch.restartProcess()
-        assertNotNull(
-            watch
-                .endGame()
-                .analyze()
-                .summary.maxHr,
-        )
+        assertNotNull(watch.endGame().analyze().summary.maxHr)
     }
 
     @Test

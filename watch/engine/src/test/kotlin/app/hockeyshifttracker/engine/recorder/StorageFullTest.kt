@@ -38,12 +38,7 @@ class StorageFullTest {
         watch.engine.recorder.end()
         watch.phone.isInRange = true
         watch.restartProcess()
-        assertEquals(
-            3,
-            watch.phone.games
-                .single()
-                .shifts.size,
-        )
+        assertEquals(3, watch.phone.games.single().shifts.size)
     }
 
     @Test
@@ -78,12 +73,7 @@ class StorageFullTest {
         watch.advanceBy(MINUTE_MS)
         watch.phone.isInRange = true
         watch.restartProcess()
-        assertEquals(
-            3,
-            watch.phone.games
-                .single()
-                .shifts.size,
-        )
+        assertEquals(3, watch.phone.games.single().shifts.size)
     }
 
     @Test
@@ -96,12 +86,7 @@ class StorageFullTest {
         val nextGameId = watch.liveGame.id
         watch.phone.isInRange = true
         watch.restartProcess()
-        assertEquals(
-            1,
-            watch.phone.games
-                .single()
-                .shifts.size,
-        )
+        assertEquals(1, watch.phone.games.single().shifts.size)
         assertEquals(nextGameId, watch.liveGame.id)
     }
 

@@ -18,14 +18,7 @@ class TargetAlertTest {
 
     @Test
     fun `acceptance 3 - with a target of 30 s, a 40 s shift vibrates at 30 s and the ring fills`() {
-        watch.load(
-            GameScript()
-                .sit(10)
-                .skate(40)
-                .sit(60)
-                .build()
-                .recording,
-        )
+        watch.load(GameScript().sit(10).skate(40).sit(60).build().recording)
         watch.advanceBy(25_000)
         assertEquals(0.5, assertNotNull(watch.liveGame.targetProgress), absoluteTolerance = 0.04)
         watch.advanceBy(25_000)
@@ -44,13 +37,7 @@ class TargetAlertTest {
 
     @Test
     fun `alerts again in the next shift`() {
-        watch.playScript {
-            sit(10)
-                .skate(40)
-                .sit(90)
-                .skate(40)
-                .sit(30)
-        }
+        watch.playScript { sit(10).skate(40).sit(90).skate(40).sit(30) }
         assertEquals(List(2) { VibrationPattern.TARGET_REACHED }, patterns)
     }
 
@@ -62,50 +49,26 @@ class TargetAlertTest {
 
     @Test
     fun `plays the two pulses once when play resumes after a stoppage in which the target passed`() {
-        watch.playScript {
-            sit(10)
-                .skate(20)
-                .whistle(24)
-                .skate(14)
-                .sit(60)
-        }
+        watch.playScript { sit(10).skate(20).whistle(24).skate(14).sit(60) }
         assertEquals(listOf(VibrationPattern.TARGET_REACHED), patterns)
         assertNear(10 + 20 + 24 + 4, vibrationSeconds.single())
     }
 
     @Test
     fun `drops a reminder that falls in a stoppage`() {
-        watch.playScript {
-            sit(10)
-                .skate(33)
-                .whistle(15)
-                .skate(8)
-                .sit(60)
-        }
+        watch.playScript { sit(10).skate(33).whistle(15).skate(8).sit(60) }
         assertEquals(listOf(VibrationPattern.TARGET_REACHED), patterns)
     }
 
     @Test
     fun `plays a reminder that falls in a short glide`() {
-        watch.playScript {
-            sit(10)
-                .skate(43)
-                .glide(4)
-                .skate(8)
-                .sit(60)
-        }
+        watch.playScript { sit(10).skate(43).glide(4).skate(8).sit(60) }
         assertEquals(listOf(VibrationPattern.TARGET_REACHED, VibrationPattern.REMINDER), patterns)
     }
 
     @Test
     fun `does not vibrate for 8 s of clapping in a 3-minute bench period`() {
-        watch.playScript {
-            sit(10)
-                .skate(20)
-                .sit(86)
-                .clap(8)
-                .sit(86)
-        }
+        watch.playScript { sit(10).skate(20).sit(86).clap(8).sit(86) }
         assertEquals(emptyList(), patterns)
     }
 

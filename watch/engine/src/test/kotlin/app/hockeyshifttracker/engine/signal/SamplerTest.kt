@@ -26,13 +26,7 @@ class SamplerTest {
 
     @Test
     fun `holds the motion for 3 s of a gap and leaves the rest unrecorded`() {
-        val samples =
-            GameScript()
-                .skate(5)
-                .dropOut(6)
-                .build()
-                .recording
-                .toSamples()
+        val samples = GameScript().skate(5).dropOut(6).build().recording.toSamples()
 
         assertEquals(List(4) { samples[4].motionMg } + List(3) { null }, samples.drop(4).map { it.motionMg })
     }
@@ -132,12 +126,7 @@ class SamplerTest {
 
     @Test
     fun `gives no cadence and no speed for a sitting player`() {
-        val samples =
-            GameScript()
-                .sit(30)
-                .build()
-                .recording
-                .toSamples()
+        val samples = GameScript().sit(30).build().recording.toSamples()
 
         assertTrue(samples.all { it.cadenceSpm == 0 && it.speedMps == 0.0 })
     }

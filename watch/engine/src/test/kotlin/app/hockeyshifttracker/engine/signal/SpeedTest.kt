@@ -19,12 +19,7 @@ class SpeedTest {
     fun `is higher for harder skating`() {
         val distancesM =
             listOf(0.4, 0.7, 1.0, 1.3, 1.6, 2.0).map { effort ->
-                GameScript()
-                    .skate(40, effort)
-                    .build()
-                    .recording
-                    .toSamples()
-                    .sumOf { it.speedMps }
+                GameScript().skate(40, effort).build().recording.toSamples().sumOf { it.speedMps }
             }
 
         assertTrue(distancesM.zipWithNext().all { (gentler, harder) -> harder > gentler }, "received $distancesM")

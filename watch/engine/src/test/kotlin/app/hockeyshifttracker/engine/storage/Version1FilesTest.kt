@@ -25,9 +25,7 @@ class Version1FilesTest {
 
     @Test
     fun `opens the recent games`() {
-        val game =
-            watch.engine.games.recentGames.value
-                .single()
+        val game = watch.engine.games.recentGames.value.single()
         assertEquals(finishedGameId, game.id)
         assertEquals(20, game.summary.toiSec)
     }

@@ -79,10 +79,7 @@ class PhoneMessageHandlerTest {
 
     @Test
     fun `shows the 3 newest games of a restored phone and sends none back`() {
-        val games =
-            FakeWatch()
-                .apply { recordShortGames(3) }
-                .engine.games.recentGames.value
+        val games = FakeWatch().apply { recordShortGames(3) }.engine.games.recentGames.value
         watch.receivePhoneState(createJson(recentGames = games))
         watch.engine.forceSync.start()
         assertEquals(games, watch.engine.games.recentGames.value)

@@ -45,24 +45,14 @@ class StatusSenderTest {
     @Test
     fun `reports a changed preference`() {
         watch.engine.settings.setUnits(Units.IMPERIAL)
-        assertEquals(
-            Units.IMPERIAL,
-            watch.phone.statuses
-                .last()
-                .preferences.units.value,
-        )
+        assertEquals(Units.IMPERIAL, watch.phone.statuses.last().preferences.units.value)
     }
 
     @Test
     fun `reports the number of pending games`() {
         watch.phone.createReply = { ByteArray(0) }
         watch.recordShortGames(2)
-        assertEquals(
-            2,
-            watch.phone.statuses
-                .last()
-                .pendingGameCount,
-        )
+        assertEquals(2, watch.phone.statuses.last().pendingGameCount)
     }
 
     @Test
@@ -73,11 +63,6 @@ class StatusSenderTest {
         watch.receivePhoneState(
             WatchJson.encodeToString(PhoneStateMessage(MESSAGE_VERSION, null, Preferences.DEFAULT, emptyList(), emptyList())),
         )
-        assertEquals(
-            90,
-            watch.phone.statuses
-                .last()
-                .preferences.targetShiftSec.value,
-        )
+        assertEquals(90, watch.phone.statuses.last().preferences.targetShiftSec.value)
     }
 }
