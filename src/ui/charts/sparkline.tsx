@@ -1,4 +1,4 @@
-import type { EChartsCoreOption } from 'echarts/core';
+import { color as colorTools, type EChartsCoreOption } from 'echarts/core';
 import { useMemo, type ReactNode } from 'react';
 import { calculateMean } from '../../domain/statistics';
 import type { ColorName } from '../tokens';
@@ -20,9 +20,10 @@ function calculateAxisRange(values: readonly number[]): { min: number; max: numb
 }
 
 function createSparklineOption(values: readonly number[], color: string): EChartsCoreOption {
+  // react-native-svg drops the alpha of a stop colour on Android. echarts turns only rgba() into stop-opacity.
   const colorStops = [
-    { offset: 0, color: `${color}52` },
-    { offset: 1, color: `${color}00` },
+    { offset: 0, color: colorTools.modifyAlpha(color, 0.32) },
+    { offset: 1, color: colorTools.modifyAlpha(color, 0) },
   ];
   return {
     grid: { left: 1, right: DOT_SIZE / 2 + 1, top: DOT_SIZE / 2 + 1, bottom: 0, outerBoundsMode: 'none' },
