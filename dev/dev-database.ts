@@ -1,9 +1,9 @@
-import { drizzle as createExpoDatabase } from 'drizzle-orm/expo-sqlite/driver';
 import { drizzle as createSqlJsDatabase } from 'drizzle-orm/sql-js';
 import { Asset } from 'expo-asset';
 import { Platform } from 'react-native';
 import type { SqlJsStatic } from 'sql.js';
 import { migrateDatabase, type Database } from '../src/db/database';
+import { createExpoDatabase } from '../src/services/expo-database';
 
 /* eslint-disable @typescript-eslint/no-require-imports -- Each driver fails when the other platform evaluates it. */
 async function openMemoryDatabase(): Promise<Database> {

@@ -1,21 +1,16 @@
-import { drizzle } from 'drizzle-orm/expo-sqlite';
 import { defaultDatabaseDirectory, openDatabaseAsync } from 'expo-sqlite';
 import { migrateDatabase, type Database } from '../db/database';
+import { createExpoDatabase } from './expo-database';
 import { shareFileCopy } from './expo-file-client';
 
 const DATABASE_NAME = 'shift-tracker.db';
 
 export async function openDeviceDatabase(): Promise<Database> {
-  const connection = await openDatabaseAsync(DATABASE_NAME);
-  try {
-    const database = drizzle(connection);
-    await migrateDatabase(database);
-    return database;
-  } catch (error) {
-    // expo-sqlite would give the next attempt this same connection.
-    await connection.closeAsync();
-    throw error;
-  }
+  // Android mounts the app again when it recreates the activity. A cached connection would be shared with the
+  // previous mount, and destroyed when that mount's handle is garbage collected.
+  const database = createExpoDatabase(await openDatabaseAsync(DATABASE_NAME, { useNewConnection: true }));
+  await migrateDatabase(database);
+  return database;
 }
 
 /** The database uses a rollback journal, not WAL, so this one file holds every committed change. */
