@@ -8,13 +8,23 @@ interface TextProps extends NativeTextProps {
   /** Defaults to textSecondary for a caption and textPrimary otherwise. */
   color?: ColorName;
   isCentered?: boolean;
+  'aria-live'?: 'polite';
 }
 
-export function Text({ variant = 'body', color, isCentered, style, ...props }: TextProps): ReactNode {
+export function Text({
+  variant = 'body',
+  color,
+  isCentered,
+  style,
+  'aria-live': liveRegion,
+  ...props
+}: TextProps): ReactNode {
   const colors = useColors();
   const colorName = color ?? (variant === 'caption' ? 'textSecondary' : 'textPrimary');
   return (
     <NativeText
+      // Unlike View, Text ignores aria-live on Android.
+      accessibilityLiveRegion={liveRegion}
       style={[
         TYPOGRAPHY[variant],
         { color: colors[colorName] },

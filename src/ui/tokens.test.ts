@@ -1,4 +1,4 @@
-import { DARK_COLORS, LIGHT_COLORS } from './tokens';
+import { DARK_COLORS, LIGHT_COLORS, TYPOGRAPHY } from './tokens';
 
 const TEXT_COLORS = [
   'textPrimary',
@@ -36,4 +36,12 @@ test.each([
   expect(
     COLOR_PAIRS.filter(([text, surface]) => calculateContrast(colors[text], colors[surface]) < 4.5),
   ).toEqual([]);
+});
+
+test('every variant for words has a lineHeight that holds its descenders', () => {
+  const clippedVariants = Object.entries(TYPOGRAPHY)
+    .filter(([name, { fontSize, lineHeight }]) => !name.startsWith('numeral') && lineHeight < 1.2 * fontSize)
+    .map(([name]) => name);
+
+  expect(clippedVariants).toEqual([]);
 });

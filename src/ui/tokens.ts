@@ -54,12 +54,14 @@ export const FONTS = {
 
 const NUMERAL: TextStyle = { fontFamily: FONTS.condensed, fontVariant: ['tabular-nums'] };
 
+/** Android clips a descender unless lineHeight is at least 1.2 × fontSize. Numerals have none. */
 export const TYPOGRAPHY = {
   numeralLarge: { ...NUMERAL, fontSize: 80, lineHeight: 84 },
   numeralMedium: { ...NUMERAL, fontSize: 48, lineHeight: 52 },
   numeral: { ...NUMERAL, fontSize: 28, lineHeight: 32 },
   numeralSmall: { ...NUMERAL, fontSize: 20, lineHeight: 24 },
-  heading: { fontFamily: FONTS.condensed, fontSize: 36, lineHeight: 42 },
+  display: { fontFamily: FONTS.condensed, fontSize: 48, lineHeight: 58 },
+  heading: { fontFamily: FONTS.condensed, fontSize: 36, lineHeight: 44 },
   headline: { fontFamily: FONTS.semiBold, fontSize: 22, lineHeight: 28 },
   title: { fontFamily: FONTS.semiBold, fontSize: 18, lineHeight: 24 },
   body: { fontFamily: FONTS.regular, fontSize: 16, lineHeight: 22 },

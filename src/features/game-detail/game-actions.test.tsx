@@ -37,6 +37,15 @@ describe('edit', () => {
     expect(findGame(database, 'game-1').opponent).toBe('');
   });
 
+  test('announces a field error to TalkBack', async () => {
+    await openGame();
+    await editField('Opponent', 'x'.repeat(41));
+
+    await pressButton('Save');
+
+    expect(screen.getByText('Use at most 40 characters.')).toHaveProp('accessibilityLiveRegion', 'polite');
+  });
+
   test('asks before it discards typed text', async () => {
     await openGame();
     await editField('Note', 'Won 4–3');

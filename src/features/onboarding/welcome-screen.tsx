@@ -30,9 +30,9 @@ export function WelcomeScreen(): ReactNode {
       <ScrollView contentContainerStyle={styles.content}>
         <WelcomeIllustration />
         <View style={styles.pitch}>
-          <Text role="heading" variant="numeralMedium" maxFontSizeMultiplier={1.1}>
+          <Text role="heading" variant="display" maxFontSizeMultiplier={1.1}>
             {'Press Start.\n'}
-            <Text variant="numeralMedium" color="primary" maxFontSizeMultiplier={1.1}>
+            <Text variant="display" color="primary" maxFontSizeMultiplier={1.1}>
               Just play hockey.
             </Text>
           </Text>
