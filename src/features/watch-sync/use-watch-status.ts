@@ -3,7 +3,7 @@ import { useMachine } from '@xstate/react';
 import { useState } from 'react';
 import { useDatabaseWrite } from '../../data/use-database';
 import { readSetting, writeSetting } from '../../db/settings-repository';
-import { mergePreferences } from '../../domain/preferences';
+import { mergePreferences, type Preferences } from '../../domain/preferences';
 import { parseStatusMessage, type MessageProblem, type StatusMessage } from '../../domain/watch-messages';
 import { useServices } from '../../services/services-context';
 import { liveGameMachine } from './live-game-machine';
@@ -16,11 +16,19 @@ export interface WatchStatus extends Pick<StatusMessage, 'state' | 'game' | 'pen
 
 /** Follows the watch's status messages, and takes over the preferences that were changed on the watch. */
 export function useWatchStatus(): WatchStatus {
-  const { watch, clock } = useServices();
+  const { database, watch, clock } = useServices();
   const writeDatabase = useDatabaseWrite();
   const [snapshot, send] = useMachine(liveGameMachine);
   const [problem, setProblem] = useState<MessageProblem | null>(null);
   const [pendingGameCount, setPendingGameCount] = useState(0);
+
+  function storePreferences(watchPreferences: Preferences): void {
+    const storedPreferences = readSetting(database, 'preferences');
+    const preferences = mergePreferences(storedPreferences, watchPreferences);
+    // A status arrives every minute of a game, and each write makes every screen read again.
+    if (JSON.stringify(preferences) === JSON.stringify(storedPreferences)) return;
+    writeDatabase((transaction) => writeSetting(transaction, 'preferences', preferences));
+  }
 
   function applyStatus(body: string, receivedAtMs: number): void {
     const parsed = parseStatusMessage(body);
@@ -29,13 +37,7 @@ export function useWatchStatus(): WatchStatus {
     const status = parsed.message;
     send({ type: 'STATUS_RECEIVED', status, ageMs: Date.parse(clock.getCurrentInstant()) - receivedAtMs });
     setPendingGameCount(status.pendingGameCount);
-    writeDatabase((database) =>
-      writeSetting(
-        database,
-        'preferences',
-        mergePreferences(readSetting(database, 'preferences'), status.preferences),
-      ),
-    );
+    storePreferences(status.preferences);
   }
 
   const { mutate: readStatus } = useMutation({

@@ -3,6 +3,8 @@ import { readFileSync } from 'node:fs';
 import { buildGameMessage, buildGameMessages } from '../../../test/builders/game-builder';
 import { buildProfile } from '../../../test/builders/profile-builder';
 import { buildStatusMessage } from '../../../test/builders/status-builder';
+import { pressText } from '../../../test/support/actions';
+import { buildPickedFile, exportBackupText } from '../../../test/support/backups';
 import { advanceTime, renderApp } from '../../../test/support/render-app';
 import { createTestServices } from '../../../test/support/test-services';
 import { countGames } from '../../db/game-queries';
@@ -87,7 +89,7 @@ describe('games', () => {
     services.watch.deliverMessage('game-1', 'not JSON');
     await renderApp(services);
 
-    await runAndSettle(() => fireEvent.press(screen.getByText('Hide')));
+    await pressText('Hide');
     expect(screen.queryByText('1 game could not be read')).toBeNull();
 
     await runAndSettle(() => fireEvent.press(screen.getByLabelText(/^Watch:/)));
@@ -100,7 +102,7 @@ describe('games', () => {
     await renderApp(services);
     services.database.run('PRAGMA query_only = OFF');
 
-    await runAndSettle(() => fireEvent.press(screen.getByText('Try again')));
+    await pressText('Try again');
 
     expect(queryGameCards()).toHaveLength(1);
   });
@@ -142,6 +144,15 @@ describe('status', () => {
     expect(screen.getByText('Your watch’s status could not be read')).toBeOnTheScreen();
   });
 
+  test('attempts no write for a status that changes no preference', async () => {
+    await renderApp(services);
+    services.database.run('PRAGMA query_only = ON');
+
+    await runAndSettle(() => services.watch.deliverStatus(buildStatusMessage()));
+
+    expect(screen.queryByText(/Could not save/)).toBeNull();
+  });
+
   test('keeps the later change of each preference', async () => {
     savePreference(services.database, 'units', 'imperial', '2027-01-05T00:00:00.000Z');
     const targetShiftSec = { value: 60, updatedAt: '2027-01-04T00:00:00.000Z' };
@@ -171,10 +182,23 @@ describe('phone state', () => {
     ]);
   });
 
+  test('sends the 3 newest games of a restored backup', async () => {
+    // An export yields through a timer, and renderApp of an earlier test left fake timers on.
+    jest.useRealTimers();
+    const oldPhone = await createTestServices({ games: buildGameMessages(4) });
+    services.files.fileToPick = buildPickedFile(await exportBackupText(oldPhone));
+    await renderApp(services);
+
+    await pressText('Restore from a backup');
+
+    const gameIds = getLastPhoneState(services.watch).recentGames.map(({ id }) => id);
+    expect(gameIds).toEqual(['game-4', 'game-3', 'game-2']);
+  });
+
   test('sends a changed target', async () => {
     await renderApp(services, '/watch');
 
-    await runAndSettle(() => fireEvent.press(screen.getByText('60 s')));
+    await pressText('60 s');
 
     expect(getLastPhoneState(services.watch).preferences.targetShiftSec.value).toBe(60);
   });
