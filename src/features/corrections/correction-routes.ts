@@ -1,8 +1,8 @@
 import { router, type Href } from 'expo-router';
-import { dismissUndoToast } from '../game-detail/undo-toast';
+import { dismissUndoToast } from '../../ui/undo-toast';
 
 function openEditor(gameId: string, href: Href): void {
-  // An Undo would change the shifts under the open editor.
+  // An Undo would change the shifts under the editor, whose index and bounds refer to the current ones.
   dismissUndoToast(gameId);
   router.navigate(href);
 }

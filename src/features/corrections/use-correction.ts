@@ -4,7 +4,7 @@ import { updateGame } from '../../db/game-repository';
 import { applyCorrection, type Correction } from '../../domain/corrections';
 import type { Game } from '../../domain/game';
 import type { Instant } from '../../domain/instant';
-import { showUndoToast } from '../game-detail/undo-toast';
+import { showUndoToast } from '../../ui/undo-toast';
 
 /** Returns a function that stores a correction, shows `message` with Undo, and returns whether it succeeded. */
 export function useCorrection(game: Game): (correction: Correction, message: string) => boolean {

@@ -5,7 +5,7 @@ import type { Game, GameRecord } from '../../domain/game';
 import { getGameTitle } from '../../domain/game-labels';
 import { ConfirmDialog } from '../../ui/confirm-dialog';
 import { navigateBack } from '../../ui/navigate-back';
-import { showUndoToast } from './undo-toast';
+import { showUndoToast } from '../../ui/undo-toast';
 
 export function DeleteGameDialog({ game, onClose }: { game: Game; onClose: () => void }): ReactNode {
   const writeDatabase = useDatabaseWrite();

@@ -5,7 +5,7 @@ import { updateSeason } from '../../db/season-repository';
 import { ConfirmDialog } from '../../ui/confirm-dialog';
 import { IconButton } from '../../ui/icon-button';
 import { navigateBack } from '../../ui/navigate-back';
-import { showToast } from '../../ui/show-toast';
+import { showUndoToast } from '../../ui/undo-toast';
 import type { SeasonProps } from './season-gate';
 
 export function DeleteSeasonButton({ season }: SeasonProps): ReactNode {
@@ -20,7 +20,7 @@ export function DeleteSeasonButton({ season }: SeasonProps): ReactNode {
     setIsConfirming(false);
     if (!writeDatabase((database, now) => updateSeason(database, season.id, { deletedAt: now }, now))) return;
     navigateBack();
-    showToast('Season deleted', { action: { label: 'Undo', onPress: restoreSeason } });
+    showUndoToast(season.id, 'Season deleted', restoreSeason);
   }
 
   return (
