@@ -15,6 +15,8 @@ export interface Settings {
   preferences: Preferences;
   /** Null on the free tier. */
   entitlement: Entitlement | null;
+  /** Whether the store last listed the unlock as ordered but not yet paid. */
+  isPaymentPending: boolean;
   isOnboardingComplete: boolean;
   /** `revoked` is off because Health Connect withdrew the permission. */
   healthSync: 'off' | 'on' | 'revoked';
@@ -28,6 +30,7 @@ const DEFAULT_SETTINGS: Settings = {
   profile: EMPTY_PROFILE,
   preferences: DEFAULT_PREFERENCES,
   entitlement: null,
+  isPaymentPending: false,
   isOnboardingComplete: false,
   healthSync: 'off',
   lastBackupAt: null,

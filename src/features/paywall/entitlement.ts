@@ -18,6 +18,7 @@ export function applyPurchase(
   { database, billing, clock }: BillingServices,
   purchase: StorePurchase,
 ): StoreResult {
+  writeSetting(database, 'isPaymentPending', purchase.state === 'pending');
   if (purchase.state === 'pending') return 'pending';
   writeSetting(database, 'entitlement', {
     purchaseToken: purchase.token,
@@ -31,6 +32,7 @@ export function applyPurchase(
 /** Has no timeout: the player may spend minutes in the store's payment screens. */
 export async function buyUnlock(services: BillingServices): Promise<StoreResult> {
   const result = await services.billing.purchase();
+  if (result === 'pending') writeSetting(services.database, 'isPaymentPending', true);
   return typeof result === 'string' ? result : applyPurchase(services, result);
 }
 
@@ -46,5 +48,6 @@ export async function restorePurchase(services: BillingServices): Promise<StoreR
   // A purchase that completed during the query is newer than the query's result.
   if (readSetting(database, 'entitlement')?.verifiedAt !== verifiedAtBeforeQuery) return 'unlocked';
   writeSetting(database, 'entitlement', null);
+  writeSetting(database, 'isPaymentPending', false);
   return 'not-owned';
 }

@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { pressText } from '../../../test/support/actions';
 import { advanceTime, renderApp } from '../../../test/support/render-app';
 import { createTestServices } from '../../../test/support/test-services';
 import { hasProAccess } from '../../db/access';
@@ -13,15 +14,10 @@ async function openPaywall(billingState = {}) {
   return services;
 }
 
-async function pressButton(label) {
-  fireEvent.press(screen.getByText(label));
-  await advanceTime();
-}
-
 test('unlocks and acknowledges a purchase', async () => {
   const { database, billing } = await openPaywall();
 
-  await pressButton(BUY_LABEL);
+  await pressText(BUY_LABEL);
 
   expect([hasProAccess(database), billing.ownedPurchase.isAcknowledged]).toEqual([true, true]);
 });
@@ -30,7 +26,7 @@ test('buys once when Buy is pressed twice', async () => {
   const { billing } = await openPaywall();
 
   fireEvent.press(screen.getByText(BUY_LABEL));
-  await pressButton(BUY_LABEL);
+  await pressText(BUY_LABEL);
 
   expect(billing.purchaseCount).toBe(1);
 });
@@ -38,7 +34,7 @@ test('buys once when Buy is pressed twice', async () => {
 test('shows no message after a cancelled purchase', async () => {
   await openPaywall({ purchaseOutcome: 'cancelled' });
 
-  await pressButton(BUY_LABEL);
+  await pressText(BUY_LABEL);
 
   expect(screen.getByText(BUY_LABEL)).toBeOnTheScreen();
   expect(screen.queryByText(/did not go through|unavailable|pending/)).toBeNull();
@@ -50,7 +46,7 @@ test.each([
 ])('stays free and explains a $purchaseOutcome purchase', async ({ purchaseOutcome, expectedTitle }) => {
   const { database } = await openPaywall({ purchaseOutcome });
 
-  await pressButton(BUY_LABEL);
+  await pressText(BUY_LABEL);
 
   expect(screen.getByText(expectedTitle)).toBeOnTheScreen();
   expect(hasProAccess(database)).toBe(false);
@@ -58,11 +54,28 @@ test.each([
 
 test('unlocks when a pending payment completes', async () => {
   const { billing } = await openPaywall({ purchaseOutcome: 'pending' });
-  await pressButton(BUY_LABEL);
+  await pressText(BUY_LABEL);
 
   act(() => void billing.recordPurchase('purchased'));
 
   expect(await screen.findByText('Pro is unlocked')).toBeOnTheScreen();
+});
+
+test('shows a payment that is pending since an earlier launch', async () => {
+  await openPaywall({ ownedPurchase: { token: 'earlier', state: 'pending', isAcknowledged: false } });
+
+  expect(screen.getByText('Payment pending')).toBeOnTheScreen();
+});
+
+test('offers the purchase again after a pending payment is declined', async () => {
+  const { billing, lifecycle } = await openPaywall({ purchaseOutcome: 'pending' });
+  await pressText(BUY_LABEL);
+
+  billing.ownedPurchase = null;
+  act(() => lifecycle.enterForeground());
+  await advanceTime();
+
+  expect(screen.getByRole('button', { name: BUY_LABEL })).toBeEnabled();
 });
 
 test('reports an unresponsive store after the timeout', async () => {
@@ -77,7 +90,7 @@ test('shows the price after Try again once the store is back', async () => {
   const { billing } = await openPaywall({ availability: 'unreachable' });
   billing.availability = 'available';
 
-  await pressButton('Try again');
+  await pressText('Try again');
 
   expect(screen.getByText(BUY_LABEL)).toBeOnTheScreen();
 });
@@ -86,7 +99,7 @@ test('restores a purchase', async () => {
   const { billing } = await openPaywall();
   billing.ownedPurchase = { token: 'earlier', state: 'purchased', isAcknowledged: true };
 
-  await pressButton('Restore purchase');
+  await pressText('Restore purchase');
 
   expect(screen.getByText('Pro is unlocked')).toBeOnTheScreen();
 });
@@ -94,7 +107,7 @@ test('restores a purchase', async () => {
 test('says when there is nothing to restore', async () => {
   await openPaywall();
 
-  await pressButton('Restore purchase');
+  await pressText('Restore purchase');
 
   expect(screen.getByText('No purchase to restore')).toBeOnTheScreen();
 });
