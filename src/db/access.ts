@@ -3,7 +3,7 @@ import type { Database } from './database';
 import { countGames, findGame, listGames, type GamePage } from './game-queries';
 import { readSetting } from './settings-repository';
 
-export const FREE_GAME_LIMIT = 3;
+const FREE_GAME_LIMIT = 3;
 
 export type GameAccess = { status: 'visible'; game: Game } | { status: 'locked' } | { status: 'not-found' };
 

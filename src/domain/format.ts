@@ -3,6 +3,9 @@ import { convertDistance, convertSpeed, DISTANCE_UNITS, METERS_PER_FOOT, SPEED_U
 
 export const MISSING_VALUE = '—';
 
+// toLocaleString would construct a format on every call, which on Hermes is a slow call into Java.
+const INTEGER_FORMAT = new Intl.NumberFormat('en-US');
+
 /** A formatted number and its unit, kept apart because screens set them in different type. */
 export interface Measurement {
   value: string;
@@ -20,9 +23,14 @@ export function formatDuration(durationSec: number | null): string {
   return `${Math.floor(roundedSec / 60)}:${String(roundedSec % 60).padStart(2, '0')}`;
 }
 
+/** Returns `value` with thousands separators. */
+export function formatInteger(value: number): string {
+  return INTEGER_FORMAT.format(value);
+}
+
 /** Returns "1 game" or "3 games". */
 export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
-  return `${count.toLocaleString('en-US')} ${count === 1 ? singular : plural}`;
+  return `${formatInteger(count)} ${count === 1 ? singular : plural}`;
 }
 
 /** Returns a duration in words for TalkBack, which reads "17:13" as a time of day. */

@@ -63,6 +63,15 @@ export function countRecordedSeconds(samples: Samples, { startSec, endSec }: Int
   return recordedSec;
 }
 
+/** Returns the sum of the acceleration bytes of the recorded seconds. */
+export function sumMotion(samples: Samples, { startSec, endSec }: Interval): number {
+  let motionSum = 0;
+  for (let second = startSec; second < endSec; second++) {
+    if (isRecorded(samples, second)) motionSum += samples.acceleration[second] ?? 0;
+  }
+  return motionSum;
+}
+
 export function calculateDistanceM(samples: Samples, { startSec, endSec }: Interval): number {
   return (
     samples.speed.subarray(startSec, endSec).reduce((sum, speed) => sum + speed, 0) / SPEED_UNITS_PER_MPS

@@ -1,5 +1,6 @@
 import { getLengthSec, type Interval } from './interval';
-import { isRecorded, type Samples } from './samples';
+import { sumMotion, type Samples } from './samples';
+import { clamp } from './statistics';
 
 /** The same minimum as in shift detection. */
 const MIN_SHIFT_SEC = 10;
@@ -8,10 +9,6 @@ const DEFAULT_SHIFT_SEC = 45;
 const SEARCH_MARGIN_SEC = 15;
 
 export type Edge = keyof Interval;
-
-function clamp(value: number, min: number, max: number): number {
-  return Math.min(max, Math.max(min, value));
-}
 
 /** Returns the range that shift `index` can occupy without overlapping its neighbours. */
 export function getShiftBounds(shifts: readonly Interval[], index: number, durationSec: number): Interval {
@@ -41,14 +38,6 @@ export function createShiftAt(second: number, gap: Interval): Interval {
   return { startSec, endSec: startSec + lengthSec };
 }
 
-function calculateMeanMotion(samples: Samples, shift: Interval): number {
-  let motionSum = 0;
-  for (let second = shift.startSec; second < shift.endSec; second++) {
-    if (isRecorded(samples, second)) motionSum += samples.acceleration[second] ?? 0;
-  }
-  return motionSum / getLengthSec(shift);
-}
-
 /** Returns the middle of `gap`, then a candidate every 5 s that keeps the margin to both ends. */
 function listCandidateShifts(gap: Interval): Interval[] {
   const candidates = [createShiftAt((gap.startSec + gap.endSec) / 2, gap)];
@@ -63,6 +52,6 @@ function listCandidateShifts(gap: Interval): Interval[] {
 export function suggestMissedShift(samples: Samples, gaps: readonly Interval[]): Interval {
   return gaps
     .flatMap(listCandidateShifts)
-    .map((shift) => ({ shift, motion: calculateMeanMotion(samples, shift) }))
+    .map((shift) => ({ shift, motion: sumMotion(samples, shift) / getLengthSec(shift) }))
     .reduce((best, candidate) => (candidate.motion > best.motion ? candidate : best)).shift;
 }

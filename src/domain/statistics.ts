@@ -8,8 +8,12 @@ export function calculateMean(values: readonly (number | null)[]): number | null
   return presentValues.length === 0 ? null : calculateSum(presentValues) / presentValues.length;
 }
 
+export function clamp(value: number, min: number, max: number): number {
+  return Math.min(max, Math.max(min, value));
+}
+
 export function clampScore(value: number): number {
-  return Math.min(100, Math.max(0, value));
+  return clamp(value, 0, 100);
 }
 
 /** Returns the middle value, the mean of the two middle values, or null when `values` is empty. */

@@ -1,6 +1,7 @@
 import type { Interval } from './interval';
+import { calculateMeanDrop } from './recovery';
 import { countRecordedSeconds, getHeartRate, isRecorded, type Samples } from './samples';
-import { calculateHeartRateDrop, calculateSpeedKmh, type Shift } from './shift';
+import { calculateSpeedKmh, type Shift } from './shift';
 import { calculateMean, calculateSum, clampScore } from './statistics';
 
 const MIN_BREAK_SEC = 600;
@@ -37,7 +38,7 @@ export function listBenchIntervals(shifts: readonly Interval[]): Interval[] {
 }
 
 export function calculateRecoveryScore(shifts: readonly Shift[]): number | null {
-  const meanDrop = calculateMean(shifts.map(calculateHeartRateDrop));
+  const meanDrop = calculateMeanDrop(shifts);
   return meanDrop === null ? null : Math.round(clampScore(meanDrop * RECOVERY_POINTS_PER_BPM));
 }
 

@@ -1,5 +1,5 @@
 import { getLengthSec, type Interval } from './interval';
-import { getHeartRate, isRecorded, type Samples } from './samples';
+import { countRecordedSeconds, getHeartRate, isRecorded, sumMotion, type Samples } from './samples';
 
 /** A chart has at most two points for each bucket, however long the game is. */
 const MAX_BUCKET_COUNT = 150;
@@ -37,15 +37,10 @@ export function downsampleHeartRate(samples: Samples, range: Interval): Timeline
 
 /** Returns the mean acceleration byte of each bucket's recorded seconds. */
 export function downsampleMotion(samples: Samples, range: Interval): TimelinePoint[] {
-  return splitIntoBuckets(range).map(({ startSec, endSec }) => {
-    let motionSum = 0;
-    let recordedSec = 0;
-    for (let second = startSec; second < endSec; second++) {
-      if (!isRecorded(samples, second)) continue;
-      motionSum += samples.acceleration[second] ?? 0;
-      recordedSec++;
-    }
-    return [(startSec + endSec) / 2, recordedSec === 0 ? null : motionSum / recordedSec];
+  return splitIntoBuckets(range).map((bucket) => {
+    const recordedSec = countRecordedSeconds(samples, bucket);
+    const meanMotion = recordedSec === 0 ? null : sumMotion(samples, bucket) / recordedSec;
+    return [(bucket.startSec + bucket.endSec) / 2, meanMotion];
   });
 }
 

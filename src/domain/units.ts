@@ -1,6 +1,6 @@
 import type { Units } from './preferences';
 
-export const METERS_PER_MILE = 1609.344;
+const METERS_PER_MILE = 1609.344;
 export const METERS_PER_FOOT = 0.3048;
 export const KG_PER_POUND = 0.45359237;
 export const CM_PER_INCH = 2.54;

@@ -43,7 +43,13 @@ export function Notice({
   );
 }
 
+/** Text buttons at the end of a Notice. */
+export function NoticeButtons({ children }: { children: ReactNode }): ReactNode {
+  return <View style={styles.buttons}>{children}</View>;
+}
+
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.lg },
   text: { flex: 1 },
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', margin: -SPACING.sm },
 });

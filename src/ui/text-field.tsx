@@ -11,6 +11,8 @@ interface TextFieldProps<Values extends FieldValues, Output>
   control: Control<Values, unknown, Output>;
   name: FieldPathByValue<Values, string>;
   unit?: string;
+  /** Turns the keyboard's action key into Next, which keeps the keyboard open. */
+  onNext?: () => void;
 }
 
 /** A text input bound to a react-hook-form field. */
@@ -20,6 +22,7 @@ export function TextField<Values extends FieldValues, Output>({
   label,
   hint,
   unit,
+  onNext,
   ...inputProps
 }: TextFieldProps<Values, Output>): ReactNode {
   const colors = useColors();
@@ -55,6 +58,7 @@ export function TextField<Values extends FieldValues, Output>({
             inputProps.multiline && styles.multiline,
             { color: colors.textPrimary },
           ]}
+          {...(onNext && { returnKeyType: 'next', submitBehavior: 'submit', onSubmitEditing: onNext })}
           {...inputProps}
         />
         {unit && <Text color="textSecondary">{unit}</Text>}

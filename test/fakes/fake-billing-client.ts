@@ -2,7 +2,7 @@ import type { BillingClient, PurchaseFailure, StorePurchase } from '../../src/se
 import type { Subscription } from '../../src/services/subscription';
 import { ListenerSet } from './listener-set';
 
-export const FAKE_PURCHASE_TOKEN = 'fake-purchase-token';
+const FAKE_PURCHASE_TOKEN = 'fake-purchase-token';
 
 export class FakeBillingClient implements BillingClient {
   /** An unresponsive store never settles a call. */

@@ -1,14 +1,12 @@
 import Archive from 'lucide-react-native/icons/archive';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { useDatabaseQuery, useDatabaseWrite } from '../../data/use-database';
 import type { Database } from '../../db/database';
 import { countGamesReceivedAfter } from '../../db/export-queries';
 import { readSetting, writeSetting } from '../../db/settings-repository';
 import { formatCount } from '../../domain/format';
 import { Button } from '../../ui/button';
-import { Notice } from '../../ui/notice';
-import { SPACING } from '../../ui/tokens';
+import { Notice, NoticeButtons } from '../../ui/notice';
 import { useBackupExport } from './use-backup-export';
 
 const REMINDER_GAME_COUNT = 10;
@@ -39,14 +37,10 @@ export function BackupReminder(): ReactNode {
       title="Time for a backup"
       message={`${formatCount(unsavedGameCount, 'game')} are only on this phone.`}
     >
-      <View style={styles.buttons}>
+      <NoticeButtons>
         <Button variant="text" label="Not now" onPress={dismissReminder} />
         <Button variant="text" label="Back up" onPress={startExport} />
-      </View>
+      </NoticeButtons>
     </Notice>
   );
 }
-
-const styles = StyleSheet.create({
-  buttons: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', margin: -SPACING.md },
-});

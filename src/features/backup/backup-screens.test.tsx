@@ -1,6 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { buildGameMessage, buildGameMessages } from '../../../test/builders/game-builder';
 import { addPlayerHistory } from '../../../test/builders/player-history';
+import { pressText } from '../../../test/support/actions';
 import {
   buildPickedFile,
   exportBackupText,
@@ -22,11 +23,6 @@ beforeAll(async () => {
   addPlayerHistory(source);
   backupText = await exportBackupText(source);
 });
-
-async function pressText(text) {
-  fireEvent.press(screen.getByText(text));
-  await advanceTime();
-}
 
 async function importFromSettings(services, file) {
   services.files.fileToPick = file;

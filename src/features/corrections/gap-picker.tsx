@@ -1,14 +1,11 @@
-import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useMemo, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { findNearestIndex, type Interval } from '../../domain/interval';
 import { createShiftAt, suggestMissedShift } from '../../domain/shift-bounds';
 import { Card } from '../../ui/card';
 import { TimelineChart } from '../../ui/charts/timeline-chart';
 import { TimelineSelection } from '../../ui/charts/timeline-selection';
-import { IconButton } from '../../ui/icon-button';
-import { Text } from '../../ui/text';
+import { Pager } from '../../ui/pager';
 import { SPACING } from '../../ui/tokens';
 import type { GameDetail } from '../game-detail/game-gate';
 
@@ -49,28 +46,15 @@ export function GapPicker({
 
   return (
     <Card style={styles.card}>
-      <View style={styles.header}>
-        <IconButton
-          icon={ChevronLeft}
-          label="Previous gap"
-          isDisabled={gapIndex === 0}
-          onPress={() => selectGap(gapIndex - 1)}
-        />
-        <View accessible aria-live="polite" style={styles.title}>
-          <Text variant="button" isCentered>
-            {describePosition(shifts, interval)}
-          </Text>
-          <Text variant="caption" isCentered>
-            Tap the timeline to move it
-          </Text>
-        </View>
-        <IconButton
-          icon={ChevronRight}
-          label="Next gap"
-          isDisabled={gapIndex === gaps.length - 1}
-          onPress={() => selectGap(gapIndex + 1)}
-        />
-      </View>
+      <Pager
+        itemName="gap"
+        index={gapIndex}
+        itemCount={gaps.length}
+        title={describePosition(shifts, interval)}
+        caption="Tap the timeline to move it"
+        onSelect={selectGap}
+        style={styles.pager}
+      />
       <TimelineChart
         testID="gap-picker"
         samples={samples}
@@ -89,6 +73,5 @@ export function GapPicker({
 
 const styles = StyleSheet.create({
   card: { paddingVertical: SPACING.sm, gap: SPACING.sm },
-  header: { flexDirection: 'row', alignItems: 'center', marginHorizontal: -SPACING.md },
-  title: { flex: 1 },
+  pager: { marginHorizontal: -SPACING.md },
 });

@@ -1,6 +1,5 @@
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { useDatabaseWrite } from '../../data/use-database';
 import { updateGame } from '../../db/game-repository';
 import { formatDuration } from '../../domain/format';
@@ -9,8 +8,7 @@ import { getLengthSec } from '../../domain/interval';
 import { calculateSum } from '../../domain/statistics';
 import { listOfferedWarmUpShifts } from '../../domain/warm-up';
 import { Button } from '../../ui/button';
-import { Notice } from '../../ui/notice';
-import { SPACING } from '../../ui/tokens';
+import { Notice, NoticeButtons } from '../../ui/notice';
 import { useCorrection } from './use-correction';
 
 export function WarmUpOffer({ game }: { game: Game }): ReactNode {
@@ -28,7 +26,7 @@ export function WarmUpOffer({ game }: { game: Game }): ReactNode {
       title="Was that the warm-up?"
       message={`${subject} ${duration} to your time on ice, far more than a normal shift.`}
     >
-      <View style={styles.buttons}>
+      <NoticeButtons>
         <Button
           variant="text"
           label="Keep it"
@@ -43,17 +41,7 @@ export function WarmUpOffer({ game }: { game: Game }): ReactNode {
           label="Remove warm-up"
           onPress={() => saveCorrection({ type: 'remove', index: 0, count }, 'Warm-up removed')}
         />
-      </View>
+      </NoticeButtons>
     </Notice>
   );
 }
-
-const styles = StyleSheet.create({
-  buttons: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'flex-end',
-    marginVertical: -SPACING.sm,
-    marginRight: -SPACING.sm,
-  },
-});

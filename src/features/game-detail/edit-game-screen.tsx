@@ -6,16 +6,10 @@ import { useDatabaseWrite } from '../../data/use-database';
 import { updateGame } from '../../db/game-repository';
 import { GAME_TEXT_LIMITS, type Game } from '../../domain/game';
 import { getGameTitle } from '../../domain/game-labels';
+import { createTextSchema } from '../../domain/text-schema';
 import { FormScreen } from '../../ui/form-screen';
 import { TextField } from '../../ui/text-field';
 import { GameGate } from './game-gate';
-
-function createTextSchema(maxLength: number): z.ZodString {
-  return z
-    .string()
-    .trim()
-    .max(maxLength, `Use at most ${maxLength.toLocaleString('en-US')} characters.`);
-}
 
 const gameFormSchema = z.object({
   title: createTextSchema(GAME_TEXT_LIMITS.title),
@@ -42,18 +36,14 @@ function EditGameForm({ game }: { game: Game }): ReactNode {
         name="opponent"
         label="Opponent"
         autoCapitalize="words"
-        returnKeyType="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => form.setFocus('title')}
+        onNext={() => form.setFocus('title')}
       />
       <TextField
         control={control}
         name="title"
         label="Title"
         hint={`Without a title, the game is called “${getGameTitle({ ...game, title: '', opponent })}”.`}
-        returnKeyType="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => form.setFocus('note')}
+        onNext={() => form.setFocus('note')}
       />
       <TextField
         control={control}

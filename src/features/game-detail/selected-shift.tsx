@@ -1,5 +1,3 @@
-import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Scissors from 'lucide-react-native/icons/scissors';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -8,8 +6,7 @@ import { joinCaption } from '../../domain/format';
 import type { Shift } from '../../domain/shift';
 import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
-import { IconButton } from '../../ui/icon-button';
-import { Text } from '../../ui/text';
+import { Pager } from '../../ui/pager';
 import { RADIUS, SPACING } from '../../ui/tokens';
 import { CorrectionSheet } from '../corrections/correction-sheet';
 import type { GameDetail } from './game-gate';
@@ -32,28 +29,14 @@ export function SelectedShift({ detail, shift, index, onSelect }: SelectedShiftP
   );
   return (
     <Card background="surfaceElevated" style={styles.panel}>
-      <View style={styles.header}>
-        <IconButton
-          icon={ChevronLeft}
-          label="Previous shift"
-          isDisabled={index === 0}
-          onPress={() => onSelect(index - 1)}
-        />
-        <View accessible aria-live="polite" style={styles.title}>
-          <Text variant="button" isCentered>{`Shift ${index + 1} of ${shifts.length}`}</Text>
-          {caption !== '' && (
-            <Text variant="caption" isCentered>
-              {caption}
-            </Text>
-          )}
-        </View>
-        <IconButton
-          icon={ChevronRight}
-          label="Next shift"
-          isDisabled={index === shifts.length - 1}
-          onPress={() => onSelect(index + 1)}
-        />
-      </View>
+      <Pager
+        itemName="shift"
+        index={index}
+        itemCount={shifts.length}
+        title={`Shift ${index + 1} of ${shifts.length}`}
+        caption={caption}
+        onSelect={onSelect}
+      />
       <View style={styles.stats}>
         <ShiftStats shift={shift} />
       </View>
@@ -72,7 +55,5 @@ export function SelectedShift({ detail, shift, index, onSelect }: SelectedShiftP
 
 const styles = StyleSheet.create({
   panel: { borderRadius: RADIUS.control, padding: 0, paddingTop: SPACING.xs, gap: SPACING.xs },
-  header: { flexDirection: 'row', alignItems: 'center' },
-  title: { flex: 1 },
   stats: { paddingHorizontal: SPACING.md },
 });

@@ -1,5 +1,6 @@
 import { assign, emit, fromPromise, setup } from 'xstate';
 import type { Instant } from '../../domain/instant';
+import { clamp } from '../../domain/statistics';
 import type { HealthServices } from './health-sync-settings';
 import { runHealthSync, type HealthSyncProgress, type HealthSyncResult } from './run-health-sync';
 
@@ -36,7 +37,7 @@ export const healthSyncMachine = setup({
   delays: {
     retryDelay: ({ context: { services, nextAttemptAt } }) => {
       const now = services.clock.getCurrentInstant();
-      return Math.min(MAX_RETRY_DELAY_MS, Math.max(0, Date.parse(nextAttemptAt ?? now) - Date.parse(now)));
+      return clamp(Date.parse(nextAttemptAt ?? now) - Date.parse(now), 0, MAX_RETRY_DELAY_MS);
     },
   },
 }).createMachine({

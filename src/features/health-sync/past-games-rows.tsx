@@ -7,7 +7,7 @@ import { useDatabaseQuery, useDatabaseWrite } from '../../data/use-database';
 import type { Database } from '../../db/database';
 import { getHealthSyncCounts } from '../../db/health-sync-queries';
 import { queueFailedItems } from '../../db/health-sync-repository';
-import { formatCount } from '../../domain/format';
+import { formatCount, formatInteger } from '../../domain/format';
 import { useServices } from '../../services/services-context';
 import { ListRow } from '../../ui/list';
 import { ProgressBar } from '../../ui/progress-bar';
@@ -21,7 +21,7 @@ import type { HealthSyncProgress } from './run-health-sync';
 const ROW = { icon: RefreshCw, title: 'Sync past games' };
 
 function formatRatio(count: number, totalCount: number): string {
-  return `${count.toLocaleString('en-US')} of ${totalCount.toLocaleString('en-US')}`;
+  return `${formatInteger(count)} of ${formatInteger(totalCount)}`;
 }
 
 function ProgressRow({ doneCount, totalCount }: HealthSyncProgress): ReactNode {

@@ -31,14 +31,14 @@ export interface HealthSyncResult {
   nextAttemptAt: Instant | null;
 }
 
-type ProgressListener = (progress: HealthSyncProgress) => void;
+type HealthProgressListener = (progress: HealthSyncProgress) => void;
 
 /** Deleting a game removes its workout even with the toggle off or after a refund. */
 function getScope(database: Database): HealthSyncScope {
   return isHealthSyncActive(database) ? 'all' : 'deletions';
 }
 
-async function sendDueItems(services: HealthServices, onProgress?: ProgressListener): Promise<void> {
+async function sendDueItems(services: HealthServices, onProgress?: HealthProgressListener): Promise<void> {
   const { database, health, clock } = services;
   const totalCount = countDueItems(database, getScope(database), clock.getCurrentInstant());
   // While the toggle is on, a run with nothing to send still checks for a revocation.
@@ -61,7 +61,7 @@ async function sendDueItems(services: HealthServices, onProgress?: ProgressListe
 /** Makes Health Connect match the games, as far as it can now. Runs must not overlap. */
 export async function runHealthSync(
   services: HealthServices,
-  onProgress?: ProgressListener,
+  onProgress?: HealthProgressListener,
 ): Promise<HealthSyncResult> {
   const { database, clock } = services;
   queueHealthChanges(database, listHealthChanges(database, isHealthSyncActive(database)));

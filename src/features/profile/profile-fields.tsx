@@ -1,11 +1,10 @@
 import { useEffect, type ReactNode } from 'react';
 import { useController, useWatch } from 'react-hook-form';
-import { StyleSheet, View, type TextInputProps } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { EMPTY_PROFILE_VALUES, getMaxHeartRate, profileValuesSchema } from '../../domain/profile';
 import { SegmentedControl } from '../../ui/segmented-control';
 import { TextField } from '../../ui/text-field';
 import { SPACING } from '../../ui/tokens';
-import type { ProfileFormValues } from './profile-form-values';
 import { parseDecimal, UNIT_OPTIONS, WEIGHT_UNITS } from './profile-text';
 import { switchFormUnits, type ProfileForm } from './use-profile-form';
 
@@ -39,14 +38,6 @@ export function ProfileFields({ form }: { form: ProfileForm }): ReactNode {
     if (invalidFields.length > 0) void trigger(invalidFields);
   }, [getFieldState, trigger, units, heightText, inchesText]);
 
-  function getNextKeyProps(nextName: keyof ProfileFormValues): TextInputProps {
-    return {
-      returnKeyType: 'next',
-      submitBehavior: 'submit',
-      onSubmitEditing: () => form.setFocus(nextName),
-    };
-  }
-
   return (
     <View style={styles.fields}>
       <SegmentedControl
@@ -63,7 +54,7 @@ export function ProfileFields({ form }: { form: ProfileForm }): ReactNode {
             label="Weight"
             unit={WEIGHT_UNITS[units]}
             inputMode="decimal"
-            {...getNextKeyProps('age')}
+            onNext={() => form.setFocus('age')}
           />
         </View>
         <View style={styles.cell}>
@@ -73,7 +64,7 @@ export function ProfileFields({ form }: { form: ProfileForm }): ReactNode {
             label="Age"
             unit="years"
             inputMode="numeric"
-            {...getNextKeyProps('height')}
+            onNext={() => form.setFocus('height')}
           />
         </View>
       </View>
@@ -85,7 +76,7 @@ export function ProfileFields({ form }: { form: ProfileForm }): ReactNode {
             label="Height"
             unit={isMetric ? 'cm' : 'ft'}
             inputMode={isMetric ? 'decimal' : 'numeric'}
-            {...(!isMetric && getNextKeyProps('inches'))}
+            onNext={isMetric ? undefined : () => form.setFocus('inches')}
           />
         </View>
         {!isMetric && (

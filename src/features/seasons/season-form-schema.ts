@@ -1,14 +1,11 @@
-import { z } from 'zod';
+import type { z } from 'zod';
 import { MAX_SEASON_NAME_LENGTH, seasonSchema } from '../../domain/season';
+import { createTextSchema } from '../../domain/text-schema';
 
 export const seasonFormSchema = seasonSchema
   .pick({ type: true, startDate: true, endDate: true })
   .extend({
-    name: z
-      .string()
-      .trim()
-      .min(1, 'Enter a name for the season.')
-      .max(MAX_SEASON_NAME_LENGTH, `Use ${MAX_SEASON_NAME_LENGTH} characters or fewer.`),
+    name: createTextSchema(MAX_SEASON_NAME_LENGTH).min(1, 'Enter a name for the season.'),
   })
   .refine(({ startDate, endDate }) => endDate === null || startDate <= endDate, {
     path: ['endDate'],

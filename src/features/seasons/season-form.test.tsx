@@ -62,7 +62,7 @@ test.each([1, 40])('accepts a name of length %i', async (length) => {
 test.each([
   ['', 'Enter a name for the season.'],
   ['   ', 'Enter a name for the season.'],
-  ['x'.repeat(41), 'Use 40 characters or fewer.'],
+  ['x'.repeat(41), 'Use at most 40 characters.'],
 ])('rejects the name "%s"', async (name, message) => {
   const { database } = await openNewSeason({ name });
 

@@ -2,6 +2,7 @@ import { useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { getLengthSec } from '../../domain/interval';
+import { clamp } from '../../domain/statistics';
 import { useColors } from '../use-colors';
 import { Chart } from './chart';
 import { TimeAxis } from './time-axis';
@@ -45,7 +46,7 @@ export function TimelineChart({
   );
 
   function getSecondAt(x: number): number {
-    return range.startSec + Math.min(1, Math.max(0, x / plotWidth)) * getLengthSec(range);
+    return range.startSec + clamp(x / plotWidth, 0, 1) * getLengthSec(range);
   }
 
   const tap = Gesture.Tap()
