@@ -6,6 +6,9 @@ import { RADIUS, SPACING, TOUCH_TARGET_SIZE } from './tokens';
 import { Touchable } from './touchable';
 import { useColors } from './use-colors';
 
+/** A longer label may not fit a third of the row, so its option is sized by its text. */
+const MAX_EQUAL_WIDTH_LABEL_LENGTH = 8;
+
 interface SegmentedControlProps<Value> extends FieldProps {
   options: readonly { value: Value; label: string }[];
   value: Value | null;
@@ -20,6 +23,7 @@ export function SegmentedControl<Value>({
   ...field
 }: SegmentedControlProps<Value>): ReactNode {
   const colors = useColors();
+  const hasEqualWidths = options.every(({ label }) => label.length <= MAX_EQUAL_WIDTH_LABEL_LENGTH);
   return (
     <Field {...field}>
       <View role="radiogroup" aria-label={field.label} style={styles.group}>
@@ -33,6 +37,7 @@ export function SegmentedControl<Value>({
               onPress={() => onChange(option.value)}
               style={[
                 styles.option,
+                hasEqualWidths && styles.equalWidth,
                 isSelected
                   ? { backgroundColor: colors.primaryContainer, borderColor: colors.primary }
                   : { backgroundColor: colors.surface, borderColor: colors.outline },
@@ -61,4 +66,5 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.control,
     borderWidth: 1.5,
   },
+  equalWidth: { flexBasis: '30%' },
 });

@@ -78,7 +78,8 @@ export function Sheet({ title, onClose, isScrollable = true, footer, children }:
 
 const styles = StyleSheet.create({
   root: { flex: 1 },
-  scrim: { flexGrow: 1 },
+  // The scrim takes the first focus, and an outline around it would read as a line above the sheet.
+  scrim: { flexGrow: 1, outlineStyle: 'solid', outlineWidth: 0 },
   sheet: { flexShrink: 1, borderTopLeftRadius: RADIUS.sheet, borderTopRightRadius: RADIUS.sheet },
   header: { gap: SPACING.lg, paddingHorizontal: SPACING.xl, paddingVertical: SPACING.md },
   handle: { alignSelf: 'center', width: 36, height: 4, borderRadius: 2 },

@@ -1,5 +1,5 @@
-import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Children, useState, type ReactNode } from 'react';
+import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 import { joinMeasurement, type Measurement } from '../domain/format';
 import { Text } from './text';
 import { SPACING, type ColorName, type TextVariant } from './tokens';
@@ -36,12 +36,27 @@ export function Stat({ label, spokenValue, ...numeral }: StatProps): ReactNode {
   );
 }
 
-/** Spreads Stats across the width, and wraps them at a large font scale. */
+/** Spreads Stats across the width. If they do not fit, as at a large font scale, it sets them in two columns. */
 export function StatRow({ children }: { children: ReactNode }): ReactNode {
-  return <View style={styles.row}>{children}</View>;
+  const [isWrapped, setIsWrapped] = useState(false);
+
+  function detectWrap({ nativeEvent }: LayoutChangeEvent): void {
+    if (nativeEvent.layout.y > 0) setIsWrapped(true);
+  }
+
+  return (
+    <View style={styles.row}>
+      {Children.toArray(children).map((stat, index) => (
+        <View key={index} onLayout={detectWrap} style={isWrapped && styles.column}>
+          {stat}
+        </View>
+      ))}
+    </View>
+  );
 }
 
 const styles = StyleSheet.create({
   numeral: { flexDirection: 'row', alignItems: 'baseline', gap: 3 },
   row: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', gap: SPACING.sm },
+  column: { width: '47%' },
 });

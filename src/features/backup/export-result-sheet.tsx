@@ -34,7 +34,7 @@ export function ExportResultSheet({ backup, onAnswer, onCancel }: ExportResultSh
       <Card background="surfaceElevated">
         <StatRow>
           <Stat label="Games" value={String(gameCount)} color="primary" />
-          <Stat label="Files" value={String(parts.length)} />
+          {parts.length > 1 && <Stat label="Files" value={String(parts.length)} />}
           <Stat label="Size" value={formatNumber(Math.max(0.1, sizeBytes / BYTES_PER_MB), 1)} unit="MB" />
         </StatRow>
       </Card>

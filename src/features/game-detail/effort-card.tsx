@@ -35,7 +35,7 @@ export function EffortCard({
     if (previousGames.length === 0) return [gameSeries];
     return [
       gameSeries,
-      { axes: calculateAverageAxes(previousGames), color: 'textSecondary', isDashed: true },
+      { axes: calculateAverageAxes(previousGames), color: 'textSecondary', isDashed: true, isFilled: false },
     ];
   }, [axes, previousGames]);
   const missingAxesText = listMissingAxisReasons(game).join(' ');

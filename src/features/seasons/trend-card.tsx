@@ -24,7 +24,7 @@ function formatTrend({ direction, changePercent }: Trend): string {
   const { label } = DIRECTIONS[direction];
   if (changePercent === null) return label;
   const roundedPercent = Math.round(Math.abs(changePercent));
-  if (roundedPercent === 0) return `${label} 0%`;
+  if (roundedPercent === 0) return label;
   return `${label} ${changePercent > 0 ? '+' : '−'}${roundedPercent}%`;
 }
 

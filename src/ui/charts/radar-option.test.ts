@@ -62,3 +62,9 @@ test('dashes only the series with isDashed', () => {
   const dashedEdges = listEdges(nodes).filter((edge) => edge['stroke-dasharray']);
   expect(dashedEdges.map(({ stroke }) => stroke)).toEqual(Array(5).fill(DARK_COLORS.effort));
 });
+
+test('draws no area for a series that is not isFilled', () => {
+  const nodes = renderRadar({ axes: FULL_AXES, color: 'effort', isFilled: false });
+
+  expect(nodes.filter(({ tag }) => tag === 'polygon')).toEqual([]);
+});

@@ -18,6 +18,8 @@ export interface RadarSeries {
   axes: EffortAxes;
   color: ColorName;
   isDashed?: boolean;
+  /** Defaults to true. */
+  isFilled?: boolean;
 }
 
 type Point = [x: number, y: number];
@@ -38,7 +40,11 @@ function calculateVertices(axes: EffortAxes, { centerX, radius }: Layout): (Poin
 }
 
 /** Returns the area, edges and dots of `series`. A null axis has no dot and no edge to its neighbours. */
-function createShapes({ axes, color, isDashed }: RadarSeries, colors: Colors, layout: Layout): object[] {
+function createShapes(
+  { axes, color, isDashed, isFilled = true }: RadarSeries,
+  colors: Colors,
+  layout: Layout,
+): object[] {
   const vertices = calculateVertices(axes, layout);
   const points = vertices.filter((vertex) => vertex !== null);
   const edges = vertices.flatMap((start, index) => {
@@ -46,8 +52,9 @@ function createShapes({ axes, color, isDashed }: RadarSeries, colors: Colors, la
     return start && end ? [[start, end]] : [];
   });
   const edgeStyle = { fill: 'none', stroke: colors[color], lineWidth: 2, lineDash: isDashed && [5, 4] };
+  const area = { type: 'polygon', shape: { points }, style: { fill: colors[color], opacity: 0.16 } };
   return [
-    { type: 'polygon', shape: { points }, style: { fill: colors[color], opacity: 0.16 } },
+    ...(isFilled ? [area] : []),
     ...edges.map((edge) => ({ type: 'polyline', shape: { points: edge }, style: edgeStyle })),
     ...points.map(([cx, cy]) => ({
       type: 'circle',
