@@ -28,9 +28,13 @@ export function formatInteger(value: number): string {
   return INTEGER_FORMAT.format(value);
 }
 
+export function selectNounForm(count: number, singular: string, plural = `${singular}s`): string {
+  return count === 1 ? singular : plural;
+}
+
 /** Returns "1 game" or "3 games". */
-export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
-  return `${formatInteger(count)} ${count === 1 ? singular : plural}`;
+export function formatCount(count: number, singular: string, plural?: string): string {
+  return `${formatInteger(count)} ${selectNounForm(count, singular, plural)}`;
 }
 
 /** Returns a duration in words for TalkBack, which reads "17:13" as a time of day. */

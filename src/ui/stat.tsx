@@ -1,6 +1,6 @@
 import { Children, useState, type ReactNode } from 'react';
 import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
-import { joinMeasurement, type Measurement } from '../domain/format';
+import { formatNumber, joinMeasurement, selectNounForm, type Measurement } from '../domain/format';
 import { Text } from './text';
 import { SPACING, type ColorName, type TextVariant } from './tokens';
 
@@ -34,6 +34,17 @@ export function Stat({ label, spokenValue, ...numeral }: StatProps): ReactNode {
       <Text variant="caption">{label}</Text>
     </View>
   );
+}
+
+interface CountStatProps extends Pick<NumeralProps, 'color'> {
+  count: number;
+  singular: string;
+  plural?: string;
+}
+
+/** A Stat whose label agrees with its number: "1 Game", "2 Games". */
+export function CountStat({ count, singular, plural, color }: CountStatProps): ReactNode {
+  return <Stat label={selectNounForm(count, singular, plural)} value={formatNumber(count)} color={color} />;
 }
 
 /** Spreads Stats across the width. If they do not fit, as at a large font scale, it sets them in two columns. */

@@ -4,7 +4,7 @@ import { BYTES_PER_MB } from '../../domain/backup';
 import { formatNumber } from '../../domain/format';
 import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
-import { Stat, StatRow } from '../../ui/stat';
+import { CountStat, Stat, StatRow } from '../../ui/stat';
 import { MessageSheet } from '../file-task/message-sheet';
 import type { ExportedBackup } from './export-backup';
 
@@ -33,7 +33,7 @@ export function ExportResultSheet({ backup, onAnswer, onCancel }: ExportResultSh
     >
       <Card background="surfaceElevated">
         <StatRow>
-          <Stat label="Games" value={String(gameCount)} color="primary" />
+          <CountStat count={gameCount} singular="Game" color="primary" />
           {parts.length > 1 && <Stat label="Files" value={String(parts.length)} />}
           <Stat label="Size" value={formatNumber(Math.max(0.1, sizeBytes / BYTES_PER_MB), 1)} unit="MB" />
         </StatRow>

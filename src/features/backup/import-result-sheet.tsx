@@ -9,7 +9,7 @@ import { formatCount } from '../../domain/format';
 import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
 import { ListRow } from '../../ui/list';
-import { Stat, StatRow } from '../../ui/stat';
+import { CountStat, Stat, StatRow } from '../../ui/stat';
 import { MessageSheet } from '../file-task/message-sheet';
 import type { ImportResult } from './import-backup';
 
@@ -32,7 +32,12 @@ export function ImportResultSheet({ result, hiddenGameCount, onClose }: ImportRe
     >
       <Card background="surfaceElevated">
         <StatRow>
-          <Stat label="Games added" value={String(result.addedGameCount)} color="primary" />
+          <CountStat
+            count={result.addedGameCount}
+            singular="Game added"
+            plural="Games added"
+            color="primary"
+          />
           <Stat label="Updated" value={String(result.updatedGameCount)} />
           <Stat label="Skipped" value={String(skippedGameCount)} />
           {removedGameCount > 0 && <Stat label="Deleted" value={String(removedGameCount)} />}

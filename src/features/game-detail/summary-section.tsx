@@ -4,19 +4,13 @@ import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useUnits } from '../../data/use-setting';
-import {
-  formatDistance,
-  formatDuration,
-  formatNumber,
-  formatSpeed,
-  formatSpokenDuration,
-} from '../../domain/format';
+import { formatDistance, formatDuration, formatSpeed, formatSpokenDuration } from '../../domain/format';
 import type { Game } from '../../domain/game';
 import { calculateAverage } from '../../domain/game-context';
 import { GAME_METRICS } from '../../domain/game-metrics';
 import { Card } from '../../ui/card';
 import { Chip } from '../../ui/chip';
-import { Stat, StatRow } from '../../ui/stat';
+import { CountStat, Stat, StatRow } from '../../ui/stat';
 import { Text } from '../../ui/text';
 import { SPACING } from '../../ui/tokens';
 
@@ -54,7 +48,7 @@ export function SummarySection({
       </View>
       <Card>
         <StatRow>
-          <Stat label="Shifts" value={formatNumber(shiftCount)} />
+          <CountStat count={shiftCount} singular="Shift" />
           <Stat
             label="Avg shift"
             value={formatDuration(avgShiftSec)}

@@ -7,7 +7,6 @@ import {
   formatCount,
   formatDistance,
   formatDuration,
-  formatNumber,
   formatSpokenDuration,
   joinCaption,
   joinMeasurement,
@@ -19,7 +18,7 @@ import { Card } from '../../ui/card';
 import { Icon } from '../../ui/icon';
 import { ScoreRing } from '../../ui/score-ring';
 import { ShiftStrip } from '../../ui/shift-strip';
-import { Stat } from '../../ui/stat';
+import { CountStat, Stat } from '../../ui/stat';
 import { Text } from '../../ui/text';
 import { SPACING } from '../../ui/tokens';
 
@@ -70,7 +69,7 @@ export const GameCard = memo(function GameCard({ game, units, isPro }: GameCardP
           <Stat label="Time on ice" value={formatDuration(toiSec)} />
         </View>
         <View style={styles.column}>
-          <Stat label="Shifts" value={formatNumber(shiftCount)} />
+          <CountStat count={shiftCount} singular="Shift" />
         </View>
         <View style={styles.column}>
           <Stat label="Distance" {...distance} />

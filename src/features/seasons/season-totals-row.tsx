@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useUnits } from '../../data/use-setting';
 import type { SeasonTotals } from '../../db/season-queries';
 import { formatCount, formatDistance, formatNumber } from '../../domain/format';
-import { Stat, StatRow } from '../../ui/stat';
+import { CountStat, Stat, StatRow } from '../../ui/stat';
 
 function TotalTimeStat({ toiSec }: { toiSec: number }): ReactNode {
   const totalMinutes = Math.round(toiSec / 60);
@@ -23,9 +23,9 @@ export function SeasonTotalsRow({ totals }: { totals: SeasonTotals }): ReactNode
   const units = useUnits();
   return (
     <StatRow>
-      <Stat label="Games" value={formatNumber(totals.gameCount)} />
+      <CountStat count={totals.gameCount} singular="Game" />
       <TotalTimeStat toiSec={totals.toiSec} />
-      <Stat label="Shifts" value={formatNumber(totals.shiftCount)} />
+      <CountStat count={totals.shiftCount} singular="Shift" />
       <Stat label="Skated" {...formatDistance(totals.distanceM, units)} />
     </StatRow>
   );

@@ -72,7 +72,7 @@ test('adds a newly received game to the latest-starting season that covers its d
   act(() => services.watch.deliverGame(buildGameMessage()));
   await advanceTime();
 
-  expect(screen.getByRole('button', { name: 'Games: 1' })).toHaveTextContent(/^Cup/);
+  expect(screen.getByRole('button', { name: 'Game: 1' })).toHaveTextContent(/^Cup/);
 });
 
 test('keeps the games of a deleted season', async () => {

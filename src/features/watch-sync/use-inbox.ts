@@ -27,7 +27,7 @@ export function useInbox(): Inbox {
     const subscription = actor.on('received', ({ newGameIds }) => {
       if (newGameIds.length === 0) return;
       refreshQueries();
-      showToast(`${formatCount(newGameIds.length, 'new game')} from your watch`);
+      showToast(`${formatCount(newGameIds.length, 'new game')} from your watch`, { id: 'new-games' });
     });
     return () => subscription.unsubscribe();
   }, [actor, refreshQueries]);

@@ -48,6 +48,14 @@ describe('games', () => {
     expect(screen.getByText('1 new game from your watch')).toBeOnTheScreen();
   });
 
+  test('replaces the announcement when a second game arrives', async () => {
+    await renderApp(services);
+
+    for (const game of buildGameMessages(2)) await runAndSettle(() => services.watch.deliverGame(game));
+
+    expect(screen.getAllByText(/new game/)).toHaveLength(1);
+  });
+
   test('shows a game that arrived while the app was closed', async () => {
     services.watch.deliverGame(buildGameMessage());
 
