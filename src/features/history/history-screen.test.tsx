@@ -1,6 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { buildGameMessage, buildGameMessages } from '../../../test/builders/game-builder';
 import { buildSeason } from '../../../test/builders/season-builder';
+import { pressText } from '../../../test/support/actions';
 import { advanceTime, renderApp } from '../../../test/support/render-app';
 import { createTestServices } from '../../../test/support/test-services';
 import { saveSeason } from '../../db/season-repository';
@@ -78,4 +79,18 @@ test('explains a season filter that matches no game', async () => {
   fireEvent.press(screen.getByRole('radio', { name: 'Winter League' }));
 
   expect(await screen.findByText('No games in this season')).toBeOnTheScreen();
+});
+
+test('adds a game to an empty filtered season', async () => {
+  const services = await createTestServices({ isPro: true, games: [buildGameMessage()] });
+  saveSeason(services.database, buildSeason());
+  await renderApp(services);
+  await pressText('All games');
+  await pressText('Winter League');
+
+  await pressText('Choose games');
+  await pressText('Saturday game');
+  await pressText('Save');
+
+  expect(getGameCards()).toHaveLength(1);
 });

@@ -1,16 +1,15 @@
 import { FlashList } from '@shopify/flash-list';
-import Trophy from 'lucide-react-native/icons/trophy';
 import { useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useDatabaseQuery } from '../../data/use-database';
 import { useUnits } from '../../data/use-setting';
 import { listSeasons } from '../../db/season-repository';
 import { Button } from '../../ui/button';
-import { EmptyState } from '../../ui/empty-state';
 import { SectionHeading } from '../../ui/list';
 import { TabScreen } from '../../ui/tab-screen';
 import { SPACING } from '../../ui/tokens';
 import { useIsPro } from '../paywall/use-pro-access';
+import { EmptySeason } from '../seasons/empty-season';
 import { WatchChip } from '../watch-sync/watch-chip';
 import { EmptyHistory } from './empty-history';
 import { GameCard } from './game-card';
@@ -65,15 +64,13 @@ export function HistoryScreen(): ReactNode {
           </View>
         }
         ListEmptyComponent={
-          <View style={styles.empty}>
-            <EmptyState
-              icon={Trophy}
-              title="No games in this season"
-              message="New games within its dates join it. To add an older one, open that game and assign the season."
-            >
-              <Button variant="text" label="Show all games" onPress={() => setSeasonId(null)} />
-            </EmptyState>
-          </View>
+          season && (
+            <View style={styles.empty}>
+              <EmptySeason season={season}>
+                <Button variant="text" label="Show all games" onPress={() => setSeasonId(null)} />
+              </EmptySeason>
+            </View>
+          )
         }
         ListFooterComponent={HiddenGamesNotice}
       />

@@ -1,14 +1,13 @@
 import { FlashList } from '@shopify/flash-list';
-import List from 'lucide-react-native/icons/list';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useUnits } from '../../data/use-setting';
-import { EmptyState } from '../../ui/empty-state';
 import { StackScreen } from '../../ui/stack-screen';
 import { SPACING } from '../../ui/tokens';
 import { GameCard } from '../history/game-card';
 import { useGamePages } from '../history/use-game-pages';
+import { EmptySeason } from './empty-season';
 import { SeasonGate, type SeasonProps } from './season-gate';
 
 function SeasonGames({ season }: SeasonProps): ReactNode {
@@ -28,13 +27,7 @@ function SeasonGames({ season }: SeasonProps): ReactNode {
         onEndReached={loadNextPage}
         onEndReachedThreshold={2}
         contentContainerStyle={{ paddingBottom: SPACING.md + insets.bottom }}
-        ListEmptyComponent={
-          <EmptyState
-            icon={List}
-            title="No games in this season"
-            message="Go back to the season to add some."
-          />
-        }
+        ListEmptyComponent={<EmptySeason season={season} />}
       />
     </StackScreen>
   );

@@ -1,19 +1,17 @@
 import { router } from 'expo-router';
-import ChartLine from 'lucide-react-native/icons/chart-line';
 import Download from 'lucide-react-native/icons/download';
 import List from 'lucide-react-native/icons/list';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useState, type ReactNode } from 'react';
 import { formatCount } from '../../domain/format';
-import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
-import { EmptyState } from '../../ui/empty-state';
 import { IconButton } from '../../ui/icon-button';
 import { ListRow, ListSection } from '../../ui/list';
 import { StackScreen } from '../../ui/stack-screen';
 import { useCsvExport } from '../csv-export/use-csv-export';
 import { DeleteSeasonButton } from './delete-season-button';
+import { EmptySeason } from './empty-season';
 import { SeasonGamesSheet } from './season-games-sheet';
 import { SeasonGate, type SeasonProps } from './season-gate';
 import { formatSeasonCaption } from './season-labels';
@@ -27,7 +25,7 @@ function SeasonProgression({ season }: SeasonProps): ReactNode {
   const { exportCsv } = useCsvExport();
   const [isChoosingGames, setIsChoosingGames] = useState(false);
   const hasGames = totals.gameCount > 0;
-  const openGamesSheet = (): void => setIsChoosingGames(true);
+
   return (
     <StackScreen
       title={season.name}
@@ -56,17 +54,11 @@ function SeasonProgression({ season }: SeasonProps): ReactNode {
               title={`See ${formatCount(totals.gameCount, 'game')}`}
               onPress={() => router.navigate(`/season/${season.id}/games`)}
             />
-            <ListRow icon={ListChecks} title="Add or remove games" onPress={openGamesSheet} />
+            <ListRow icon={ListChecks} title="Add or remove games" onPress={() => setIsChoosingGames(true)} />
           </ListSection>
         </>
       ) : (
-        <EmptyState
-          icon={ChartLine}
-          title="No games in this season"
-          message="New games within its dates join it as you play. You can add the ones you already have."
-        >
-          <Button variant="secondary" icon={ListChecks} label="Choose games" onPress={openGamesSheet} />
-        </EmptyState>
+        <EmptySeason season={season} />
       )}
       <UnassignedGamesNotice season={season} />
       {isChoosingGames && <SeasonGamesSheet season={season} onClose={() => setIsChoosingGames(false)} />}
