@@ -115,6 +115,16 @@ describe('adjust', () => {
     expect(screen.getByLabelText('Length: 1 minute 20 seconds')).toBeOnTheScreen();
   });
 
+  test('moves only the end when a drag starts at the end and updates before the next render', async () => {
+    const services = await openGame({ subpath: '/shift/1' });
+
+    // The editor shows seconds 0 to 150, so x is the second.
+    await dragTimeline('shift-editor', { plotWidth: 150, fromX: 90, toX: 110 });
+    await pressButton('Save');
+
+    expect(readCorrectedShifts(services)).toEqual([{ startSec: 30, endSec: 110 }, SECOND_SHIFT]);
+  });
+
   test('stops the end at the next shift', async () => {
     await openGame({ subpath: '/shift/1', segments: [skate(60), sit(3), skate(60)] });
 

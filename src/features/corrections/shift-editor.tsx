@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { formatSpokenDuration } from '../../domain/format';
 import type { Interval } from '../../domain/interval';
@@ -48,7 +48,8 @@ export function ShiftEditor({
   bounds,
   onChange,
 }: ShiftEditorProps): ReactNode {
-  const [grabbedEdge, setGrabbedEdge] = useState<Edge>('startSec');
+  // Not state: the first update of a quick drag arrives before the next render.
+  const grabbedEdge = useRef<Edge>('startSec');
   const [isDragging, setIsDragging] = useState(false);
   const [range, setRange] = useState(() => getZoomRange(interval, game.durationSec));
   // The range follows the shift, but not under a finger, where it would move the edge further.
@@ -58,9 +59,13 @@ export function ShiftEditor({
   const laterShifts = otherShifts.filter((shift) => shift.startSec >= interval.endSec);
   const [preview] = calculateShifts([interval, ...laterShifts.slice(0, 1)], samples, game.targetShiftSec);
 
+  function grabNearestEdge(second: number): void {
+    grabbedEdge.current = second < (interval.startSec + interval.endSec) / 2 ? 'startSec' : 'endSec';
+  }
+
   function dragEdge(second: number): void {
     setIsDragging(true);
-    onChange(moveEdge(interval, grabbedEdge, second, bounds));
+    onChange(moveEdge(interval, grabbedEdge.current, second, bounds));
   }
 
   return (
@@ -75,9 +80,7 @@ export function ShiftEditor({
           isMotionShown
           plotHeight={PLOT_HEIGHT}
           description={`Motion and heart rate from ${formatSpokenDuration(range.startSec)} to ${formatSpokenDuration(range.endSec)} into the game.`}
-          onDragStart={(second) =>
-            setGrabbedEdge(second < (interval.startSec + interval.endSec) / 2 ? 'startSec' : 'endSec')
-          }
+          onDragStart={grabNearestEdge}
           onDrag={dragEdge}
           onDragEnd={() => setIsDragging(false)}
         >
