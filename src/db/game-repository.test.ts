@@ -1,7 +1,7 @@
 import { buildGameMessage } from '../../test/builders/game-builder';
 import { buildProfile } from '../../test/builders/profile-builder';
 import { openTestDatabase } from '../../test/support/test-services';
-import { countGames, findGame, findGameRecord } from './game-queries';
+import { countGames, findGame, findGameRecord, findLatestReceivedAt } from './game-queries';
 import { deleteGame, receiveGame, restoreGame, updateGame } from './game-repository';
 import { saveProfile } from './profile-repository';
 import { gameSamples } from './schema';
@@ -65,11 +65,19 @@ test('removes the samples of a deleted game', () => {
 });
 
 test('restores a deleted game with an updatedAt after the deletion', () => {
-  const record = deleteGame(database, MESSAGE.id, NOW);
+  const record = findGameRecord(database, MESSAGE.id);
 
-  restoreGame(database, record, NOW);
+  restoreGame(database, deleteGame(database, MESSAGE.id, NOW), NOW);
 
   expect(findGameRecord(database, MESSAGE.id)).toEqual({ ...record, updatedAt: '2027-01-10T12:00:00.001Z' });
+});
+
+test('restores a deleted game with its receivedAt', () => {
+  const deletedAt = '2027-01-11T12:00:00.000Z';
+
+  restoreGame(database, deleteGame(database, MESSAGE.id, deletedAt), deletedAt);
+
+  expect(findLatestReceivedAt(database)).toBe(NOW);
 });
 
 test('fills an empty profile snapshot when the profile gains values', () => {

@@ -18,6 +18,11 @@ export type GameChanges = Partial<
   Pick<GameRecord, 'title' | 'opponent' | 'note' | 'seasonId' | 'correctedShifts' | 'isWarmUpOfferDismissed'>
 >;
 
+/** A record with the time at which this phone received it, which is null for an imported game. */
+export interface StoredGame extends GameRecord {
+  receivedAt: Instant | null;
+}
+
 export function summarizeGameRecord(record: GameRecord): GameSummary {
   const samples = decodeSamples(record.samples);
   return calculateSummary(
@@ -29,7 +34,7 @@ export function summarizeGameRecord(record: GameRecord): GameSummary {
 /** Inserts or replaces `record` with its summary, and removes its tombstone. */
 export function saveGame(
   database: Database,
-  record: GameRecord,
+  record: GameRecord | StoredGame,
   summary = summarizeGameRecord(record),
 ): void {
   const { samples, ...fields } = record;
@@ -64,8 +69,8 @@ export function receiveGame(database: Database, message: GameMessage, now: Insta
       ...record,
       seasonId: findSeasonForDate(listSeasons(transaction), getGameDate(record))?.id ?? null,
       profileSnapshot: fillProfileSnapshot(record.profileSnapshot, readSetting(transaction, 'profile')),
+      receivedAt: now,
     });
-    transaction.update(games).set({ receivedAt: now }).where(eq(games.id, record.id)).run();
     return true;
   });
 }
@@ -81,21 +86,21 @@ export function updateGame(database: Database, gameId: string, changes: GameChan
   saveGame(database, { ...record, ...changes, updatedAt: getNextUpdatedAt(record.updatedAt, now) });
 }
 
-/** Replaces the game with a tombstone, and returns its record for `restoreGame`. */
-export function deleteGame(database: Database, gameId: string, now: Instant): GameRecord {
+/** Replaces the game with a tombstone, and returns it for `restoreGame`. */
+export function deleteGame(database: Database, gameId: string, now: Instant): StoredGame {
   return database.transaction((transaction) => {
     const record = getGameRecord(transaction, gameId);
-    transaction.delete(games).where(eq(games.id, gameId)).run();
+    const deletedRow = transaction.delete(games).where(eq(games.id, gameId)).returning().get();
     transaction
       .insert(deletedGames)
       .values({ id: gameId, deletedAt: getNextUpdatedAt(record.updatedAt, now) })
       .run();
-    return record;
+    return { ...record, receivedAt: deletedRow?.receivedAt ?? null };
   });
 }
 
 /** Stores a deleted game again, dated after its tombstone so that it wins a later merge. */
-export function restoreGame(database: Database, record: GameRecord, now: Instant): void {
+export function restoreGame(database: Database, record: StoredGame, now: Instant): void {
   const deletedAt = findDeletedAt(database, record.id) ?? record.updatedAt;
   saveGame(database, { ...record, updatedAt: getNextUpdatedAt(deletedAt, now) });
 }

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useDatabaseWrite } from '../../data/use-database';
-import { deleteGame, restoreGame } from '../../db/game-repository';
-import type { Game, GameRecord } from '../../domain/game';
+import { deleteGame, restoreGame, type StoredGame } from '../../db/game-repository';
+import type { Game } from '../../domain/game';
 import { getGameTitle } from '../../domain/game-labels';
 import { ConfirmDialog } from '../../ui/confirm-dialog';
 import { navigateBack } from '../../ui/navigate-back';
@@ -12,7 +12,7 @@ export function DeleteGameDialog({ game, onClose }: { game: Game; onClose: () =>
 
   function confirmDeletion(): void {
     onClose();
-    let deletedRecord: GameRecord;
+    let deletedRecord: StoredGame;
     const isDeleted = writeDatabase((database, now) => {
       deletedRecord = deleteGame(database, game.id, now);
     });
