@@ -18,11 +18,11 @@ test('gives a free player no later page', async () => {
 });
 
 test('locks the fourth newest game for a free player', async () => {
-  expect(getGameAccess(await openDatabaseWithFourGames(), 'game-1')).toEqual({ status: 'locked' });
+  expect(getGameAccess(await openDatabaseWithFourGames(), 'game-1')).toBe('locked');
 });
 
 test('shows the fourth newest game to a pro player', async () => {
-  expect(getGameAccess(await openDatabaseWithFourGames({ isPro: true }), 'game-1').status).toBe('visible');
+  expect(getGameAccess(await openDatabaseWithFourGames({ isPro: true }), 'game-1')).toBe('visible');
 });
 
 test('frees a slot when a game is deleted', async () => {
@@ -30,5 +30,5 @@ test('frees a slot when a game is deleted', async () => {
 
   deleteGame(database, 'game-4', '2027-01-10T12:00:00.000Z');
 
-  expect(getGameAccess(database, 'game-1').status).toBe('visible');
+  expect(getGameAccess(database, 'game-1')).toBe('visible');
 });

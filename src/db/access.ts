@@ -5,7 +5,7 @@ import { readSetting } from './settings-repository';
 
 const FREE_GAME_LIMIT = 3;
 
-export type GameAccess = { status: 'visible'; game: Game } | { status: 'locked' } | { status: 'not-found' };
+export type GameAccess = 'visible' | 'locked' | 'not-found';
 
 /** The one rule that separates the free tier from pro. */
 export function hasProAccess(database: Database): boolean {
@@ -27,8 +27,7 @@ export function countHiddenGames(database: Database): number {
 }
 
 export function getGameAccess(database: Database, gameId: string): GameAccess {
-  const game = findGame(database, gameId);
-  if (!game) return { status: 'not-found' };
+  if (!findGame(database, gameId)) return 'not-found';
   const isVisible = hasProAccess(database) || listFreeGames(database).some(({ id }) => id === gameId);
-  return isVisible ? { status: 'visible', game } : { status: 'locked' };
+  return isVisible ? 'visible' : 'locked';
 }

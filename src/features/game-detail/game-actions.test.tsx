@@ -1,9 +1,9 @@
-import { fireEvent, screen } from '@testing-library/react-native';
-import { buildGameMessage } from '../../../test/builders/game-builder';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { buildGameMessage, buildGameMessages } from '../../../test/builders/game-builder';
 import { buildSeason } from '../../../test/builders/season-builder';
 import { typeText } from '../../../test/support/actions';
 import { chooseMenuItem, openGame, pressButton } from '../../../test/support/game-screen';
-import { renderApp } from '../../../test/support/render-app';
+import { advanceTime, renderApp } from '../../../test/support/render-app';
 import { createTestServices } from '../../../test/support/test-services';
 import { findGame, findGameRecord } from '../../db/game-queries';
 import { saveSeason } from '../../db/season-repository';
@@ -53,6 +53,19 @@ describe('edit', () => {
     await pressButton('Back');
 
     expect(screen.getByText('Discard changes?')).toBeOnTheScreen();
+  });
+
+  test('saves typed text after a new game has locked the edited one', async () => {
+    const games = buildGameMessages(4);
+    const services = await createTestServices({ games: games.slice(0, 3) });
+    await renderApp(services, '/game/game-1');
+    await editField('Note', 'Won 4–3');
+    act(() => services.watch.deliverGame(games[3]));
+    await advanceTime();
+
+    await pressButton('Save');
+
+    expect(findGame(services.database, 'game-1').note).toBe('Won 4–3');
   });
 
   test('saves once when Save is pressed twice', async () => {

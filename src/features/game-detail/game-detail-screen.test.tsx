@@ -1,4 +1,5 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
 import { buildGameMessage, buildGameMessages, pause, sit, skate } from '../../../test/builders/game-builder';
 import { openGame, pressButton, tapTimeline } from '../../../test/support/game-screen';
 import { renderApp } from '../../../test/support/render-app';
@@ -175,6 +176,18 @@ describe('access', () => {
       expect(screen.queryByText(/Wednesday game|^Save$/, { includeHiddenElements: true })).toBeNull();
     },
   );
+
+  test('locks an open game after it is closed when a new game has hidden it', async () => {
+    const games = buildGameMessages(4);
+    const services = await createTestServices({ games: games.slice(0, 3) });
+    await renderApp(services, '/game/game-1');
+    act(() => services.watch.deliverGame(games[3]));
+    await pressButton('Back');
+
+    act(() => router.navigate('/game/game-1'));
+
+    expect(await screen.findByText('Unlock for $4.99')).toBeOnTheScreen();
+  });
 
   test('shows a hidden game once the unlock is bought', async () => {
     await renderApp(await createTestServices({ games: buildGameMessages(4) }), '/game/game-1');

@@ -1,8 +1,8 @@
 import { useLocalSearchParams } from 'expo-router';
-import { useMemo, type ReactNode } from 'react';
+import { useMemo, useState, type ReactNode } from 'react';
 import { useDatabaseQuery } from '../../data/use-database';
 import { getGameAccess } from '../../db/access';
-import { findGameRecord } from '../../db/game-queries';
+import { findGame, findGameRecord } from '../../db/game-queries';
 import { getShiftIntervals, type Game } from '../../domain/game';
 import { decodeSamples, type EncodedSamples, type Samples } from '../../domain/samples';
 import { calculateShifts, type Shift } from '../../domain/shift';
@@ -35,15 +35,30 @@ function DecodedGame({
   return children({ game, samples, shifts });
 }
 
+function GameLoader({ gameId, children }: GameGateProps & { gameId: string }): ReactNode {
+  const { game, encodedSamples } = useDatabaseQuery(['game-detail', gameId], (database) => ({
+    game: findGame(database, gameId),
+    encodedSamples: findGameRecord(database, gameId)?.samples,
+  }));
+  if (!game || !encodedSamples) {
+    return <NotFoundScreen title="Game not found" message="It was deleted, or it is not on this phone." />;
+  }
+  return (
+    <DecodedGame game={game} encodedSamples={encodedSamples}>
+      {children}
+    </DecodedGame>
+  );
+}
+
 /** Renders `children` for the game in the route's `id`, if it exists and the player may see it. */
 export function GameGate({ children }: GameGateProps): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
-  const { access, encodedSamples } = useDatabaseQuery(['game-detail', id], (database) => {
-    const gameAccess = getGameAccess(database, id);
-    const record = gameAccess.status === 'visible' ? findGameRecord(database, id) : null;
-    return { access: gameAccess, encodedSamples: record?.samples };
-  });
-  if (access.status === 'locked') {
+  const access = useDatabaseQuery(['game-access', id], (database) => getGameAccess(database, id));
+  // A new game can lock this one while it is open, which must not unmount a form with unsaved changes.
+  const [openGameId, setOpenGameId] = useState<string | null>(null);
+  if (access === 'visible' && openGameId !== id) setOpenGameId(id);
+
+  if (access === 'locked' && openGameId !== id) {
     return (
       <LockedScreen
         title="Older game"
@@ -51,12 +66,9 @@ export function GameGate({ children }: GameGateProps): ReactNode {
       />
     );
   }
-  if (access.status === 'not-found' || !encodedSamples) {
-    return <NotFoundScreen title="Game not found" message="It was deleted, or it is not on this phone." />;
-  }
   return (
-    <DecodedGame key={id} game={access.game} encodedSamples={encodedSamples}>
+    <GameLoader key={id} gameId={id}>
       {children}
-    </DecodedGame>
+    </GameLoader>
   );
 }
