@@ -5,9 +5,9 @@ import { useFormState, type FieldValues, type UseFormReturn } from 'react-hook-f
 import { StyleSheet, View } from 'react-native';
 import { Button } from './button';
 import { ConfirmDialog } from './confirm-dialog';
-import { navigateBack } from './navigate-back';
 import { StackScreen } from './stack-screen';
 import { SPACING } from './tokens';
+import { useNavigateBack } from './use-navigate-back';
 
 interface FormScreenProps<Values extends FieldValues, Output> {
   title: string;
@@ -27,6 +27,7 @@ export function FormScreen<Values extends FieldValues, Output>({
   children,
 }: FormScreenProps<Values, Output>): ReactNode {
   const navigation = useNavigation();
+  const navigateBack = useNavigateBack();
   const { isDirty } = useFormState({ control: form.control });
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
   const [isSaved, setIsSaved] = useState(false);
@@ -36,7 +37,7 @@ export function FormScreen<Values extends FieldValues, Output>({
   usePreventRemove(isDirty && !isSaved, ({ data }) => setBlockedAction(data.action));
   useEffect(() => {
     if (isSaved) navigateBack();
-  }, [isSaved]);
+  }, [isSaved, navigateBack]);
 
   function saveOnce(values: Output): void {
     isSavedRef.current ||= onSave(values);

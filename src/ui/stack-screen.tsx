@@ -3,9 +3,9 @@ import { useState, type ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './icon-button';
-import { navigateBack } from './navigate-back';
 import { Text } from './text';
 import { SPACING, TYPOGRAPHY } from './tokens';
+import { useNavigateBack } from './use-navigate-back';
 
 interface StackScreenProps {
   title: string;
@@ -15,7 +15,6 @@ interface StackScreenProps {
   actions?: ReactNode;
   /** Stays above the keyboard and the navigation bar. */
   footer?: ReactNode;
-  onBack?: () => void;
   /** False when `children` is a list that scrolls by itself. */
   isScrollable?: boolean;
   children: ReactNode;
@@ -26,18 +25,18 @@ export function StackScreen({
   subtitle,
   actions,
   footer,
-  onBack = navigateBack,
   isScrollable = true,
   children,
 }: StackScreenProps): ReactNode {
   const insets = useSafeAreaInsets();
+  const navigateBack = useNavigateBack();
   const [isScrolled, setIsScrolled] = useState(false);
   const hasHeading = subtitle !== undefined;
   return (
     // Android does not resize an edge-to-edge window for the keyboard.
     <KeyboardAvoidingView behavior="padding" style={[styles.fill, { paddingTop: insets.top }]}>
       <View style={styles.bar}>
-        <IconButton icon={ArrowLeft} label="Back" onPress={onBack} />
+        <IconButton icon={ArrowLeft} label="Back" onPress={navigateBack} />
         <View style={styles.fill}>
           {(!hasHeading || isScrolled) && (
             <Text role="heading" variant="headline" numberOfLines={1}>

@@ -4,11 +4,12 @@ import { deleteGame, restoreGame, type StoredGame } from '../../db/game-reposito
 import type { Game } from '../../domain/game';
 import { getGameTitle } from '../../domain/game-labels';
 import { ConfirmDialog } from '../../ui/confirm-dialog';
-import { navigateBack } from '../../ui/navigate-back';
 import { showUndoToast } from '../../ui/undo-toast';
+import { useNavigateBack } from '../../ui/use-navigate-back';
 
 export function DeleteGameDialog({ game, onClose }: { game: Game; onClose: () => void }): ReactNode {
   const writeDatabase = useDatabaseWrite();
+  const navigateBack = useNavigateBack();
 
   function confirmDeletion(): void {
     onClose();

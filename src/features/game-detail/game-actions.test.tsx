@@ -55,6 +55,15 @@ describe('edit', () => {
     expect(screen.getByText('Discard changes?')).toBeOnTheScreen();
   });
 
+  test('closes only the form when Back is pressed twice', async () => {
+    await openGame();
+    await pressButton('Edit game');
+
+    await pressButton('Back', 2);
+
+    expect(screen).toHavePathname('/game/game-1');
+  });
+
   test('saves typed text after a new game has locked the edited one', async () => {
     const games = buildGameMessages(4);
     const services = await createTestServices({ games: games.slice(0, 3) });

@@ -4,11 +4,11 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Defs, LinearGradient, Path, Stop } from 'react-native-svg';
 import { Button } from '../../ui/button';
 import { Icon } from '../../ui/icon';
-import { navigateBack } from '../../ui/navigate-back';
 import { Sheet } from '../../ui/sheet';
 import { Text } from '../../ui/text';
 import { SPACING } from '../../ui/tokens';
 import { useColors } from '../../ui/use-colors';
+import { useNavigateBack } from '../../ui/use-navigate-back';
 import { ProFeatureList } from './pro-feature-list';
 import { PurchaseControls } from './purchase-controls';
 import { useIsPro } from './use-pro-access';
@@ -34,6 +34,7 @@ function TrendIllustration(): ReactNode {
 
 export function PaywallScreen(): ReactNode {
   const isPro = useIsPro();
+  const navigateBack = useNavigateBack();
   return (
     <Sheet
       onClose={navigateBack}

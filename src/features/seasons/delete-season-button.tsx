@@ -4,12 +4,13 @@ import { useDatabaseWrite } from '../../data/use-database';
 import { updateSeason } from '../../db/season-repository';
 import { ConfirmDialog } from '../../ui/confirm-dialog';
 import { IconButton } from '../../ui/icon-button';
-import { navigateBack } from '../../ui/navigate-back';
 import { showUndoToast } from '../../ui/undo-toast';
+import { useNavigateBack } from '../../ui/use-navigate-back';
 import type { SeasonProps } from './season-gate';
 
 export function DeleteSeasonButton({ season }: SeasonProps): ReactNode {
   const writeDatabase = useDatabaseWrite();
+  const navigateBack = useNavigateBack();
   const [isConfirming, setIsConfirming] = useState(false);
 
   function restoreSeason(): void {
