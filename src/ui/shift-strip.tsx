@@ -4,6 +4,7 @@ import Svg, { Rect } from 'react-native-svg';
 import type { Interval } from '../domain/interval';
 import { useColors } from './use-colors';
 
+const TYPICAL_WIDTH = 320;
 const HEIGHT = 20;
 const RAIL_HEIGHT = 4;
 /** Keeps a 10 s shift of a 4-hour game visible. */
@@ -19,7 +20,8 @@ export function ShiftStrip({ shifts, durationSec }: ShiftStripProps): ReactNode 
   const colors = useColors();
   return (
     <View aria-hidden>
-      <Svg width="100%" height={HEIGHT}>
+      {/* Android resolves a percentage only once. The viewBox scales the blocks when the window is resized. */}
+      <Svg width="100%" height={HEIGHT} viewBox={`0 0 ${TYPICAL_WIDTH} ${HEIGHT}`} preserveAspectRatio="none">
         <Rect
           y={(HEIGHT - RAIL_HEIGHT) / 2}
           width="100%"

@@ -55,7 +55,7 @@ function CenterIce(): ReactNode {
 function EdgeFade(): ReactNode {
   const { background } = useColors();
   return (
-    <Svg width="100%" height="100%">
+    <Svg width="100%" height="100%" viewBox="0 0 100 100" preserveAspectRatio="none">
       <Defs>
         <LinearGradient id="edge-fade" x1={0} y1={0} x2={0} y2={1}>
           <Stop offset={0} stopColor={background} />
