@@ -49,7 +49,8 @@ export function StackScreen({
       {isScrollable ? (
         <ScrollView
           keyboardShouldPersistTaps="handled"
-          scrollEventThrottle={50}
+          // Above 16 ms Android drops events, including the last one of a fling to the top.
+          scrollEventThrottle={16}
           onScroll={(event) =>
             setIsScrolled(event.nativeEvent.contentOffset.y > TYPOGRAPHY.heading.lineHeight)
           }
