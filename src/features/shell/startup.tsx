@@ -32,18 +32,18 @@ export function Startup({
     setAttemptCount(attemptCount + 1);
   }
 
-  if (result?.status === 'fulfilled') return <AppProviders services={result.value}>{children}</AppProviders>;
+  // The background stays behind `children`: the router renders nothing until it has the initial URL and the insets.
   return (
     <View style={[styles.screen, { backgroundColor: colors.background }]}>
-      {result ? (
+      {result === null && <ActivityIndicator aria-label="Loading" size="large" color={colors.primary} />}
+      {result?.status === 'fulfilled' && <AppProviders services={result.value}>{children}</AppProviders>}
+      {result?.status === 'rejected' && (
         <RecoveryScreen
           error={result.reason}
           hasRetried={attemptCount > 1}
           onRetry={retryStartup}
           shareDatabaseFile={shareDatabaseFile}
         />
-      ) : (
-        <ActivityIndicator aria-label="Loading" size="large" color={colors.primary} />
       )}
     </View>
   );
