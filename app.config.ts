@@ -8,6 +8,7 @@ const config: ExpoConfig = {
   scheme: 'hockeyshifttracker',
   version,
   platforms: ['android'],
+  orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
   android: {
@@ -34,7 +35,7 @@ const config: ExpoConfig = {
     ],
   },
   plugins: [
-    'expo-router',
+    ['expo-router', { sitemap: false }],
     'expo-sqlite',
     'expo-font',
     [
