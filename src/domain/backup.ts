@@ -1,8 +1,11 @@
+import { bstr as calculateCrc32 } from 'crc-32';
 import { z } from 'zod';
+import { gameRecordSchema } from './game';
 import { instantSchema } from './instant';
 import { preferencesSchema } from './preferences';
 import { profileSchema } from './profile';
 import { recordIdSchema } from './record-id';
+import type { EncodedSamples } from './samples';
 import { seasonSchema } from './season';
 
 export const BACKUP_FORMAT = 'hockey-shift-tracker-backup';
@@ -15,7 +18,19 @@ export const backupHeaderSchema = z.object({ format: z.literal(BACKUP_FORMAT), v
 
 const tombstoneSchema = z.object({ id: recordIdSchema, deletedAt: instantSchema });
 
-/** See docs/formats.md. Each element of `games` is validated separately, with gameRecordSchema. */
+/** Almost any change to a sample column leaves valid Base64, so only a checksum can detect it. */
+export function calculateSamplesChecksum({
+  heartRate,
+  acceleration,
+  cadence,
+  speed,
+}: EncodedSamples): number {
+  return calculateCrc32(heartRate + acceleration + cadence + speed) >>> 0;
+}
+
+export const backupGameSchema = gameRecordSchema.safeExtend({ samplesChecksum: z.int() });
+
+/** See docs/formats.md. Each element of `games` is validated separately, with backupGameSchema. */
 export const backupSchema = backupHeaderSchema.extend({
   exportedAt: instantSchema,
   games: z.array(z.unknown()),

@@ -111,6 +111,7 @@ function damageText(text) {
     replace(listMatches(text, /"\w+":/g), '"unknown":'),
     replace(listMatches(text, /(?<=":)(\d+|null|true|false|"[^"\\]*")/g), '{}'),
     replace(listMatches(text, /(?<="(heartRate|acceleration|cadence|speed)":")..../g), ''),
+    replace(listMatches(text, /(?<="(heartRate|acceleration|cadence|speed)":")..../g), 'Flip'),
   );
 }
 

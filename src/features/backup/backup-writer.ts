@@ -2,7 +2,7 @@ import { format } from 'date-fns/format';
 import type { Database } from '../../db/database';
 import { listSeasonsIncludingDeleted, listTombstones } from '../../db/export-queries';
 import { readSetting } from '../../db/settings-repository';
-import { BACKUP_FORMAT, BACKUP_VERSION, type Backup } from '../../domain/backup';
+import { BACKUP_FORMAT, BACKUP_VERSION, calculateSamplesChecksum, type Backup } from '../../domain/backup';
 import type { GameRecord } from '../../domain/game';
 import type { Instant } from '../../domain/instant';
 import type { FileClient, OutputFile } from '../../services/file-client';
@@ -24,7 +24,8 @@ export class BackupWriter {
   }
 
   writeGame(game: GameRecord): void {
-    this.writeText(`${this.gameIds.size === 0 ? '' : ','}\n${JSON.stringify(game)}`);
+    const json = JSON.stringify({ ...game, samplesChecksum: calculateSamplesChecksum(game.samples) });
+    this.writeText(`${this.gameIds.size === 0 ? '' : ','}\n${json}`);
     this.gameIds.add(game.id);
   }
 

@@ -11,9 +11,15 @@ import type { Database } from '../../db/database';
 import { findGame } from '../../db/game-queries';
 import { runWithStaging, stageGame } from '../../db/game-staging';
 import { readSetting } from '../../db/settings-repository';
-import { BACKUP_VERSION, backupHeaderSchema, backupSchema, type Backup } from '../../domain/backup';
+import {
+  BACKUP_VERSION,
+  backupGameSchema,
+  backupHeaderSchema,
+  backupSchema,
+  calculateSamplesChecksum,
+  type Backup,
+} from '../../domain/backup';
 import { selectProfile, type GameMergePlan } from '../../domain/backup-merge';
-import { gameRecordSchema } from '../../domain/game';
 import { fillProfileSnapshot } from '../../domain/profile';
 import type { PickedFile } from '../../services/file-client';
 import type { Services } from '../../services/services';
@@ -67,7 +73,10 @@ async function stageBackup(
   const games: StagedGame[] = [];
 
   function stageJson(json: unknown): void {
-    const { samples, ...game } = validate(gameRecordSchema, json, ['games', games.length]);
+    const { samples, samplesChecksum, ...game } = validate(backupGameSchema, json, ['games', games.length]);
+    if (calculateSamplesChecksum(samples) !== samplesChecksum) {
+      throw new BackupError('damaged', `games[${games.length}].samples`);
+    }
     if (!seasonIds.has(game.seasonId)) throw new BackupError('damaged', `games[${games.length}].seasonId`);
     stageGame(database, {
       ...game,
