@@ -1,6 +1,7 @@
 import { and, count, desc, eq, isNull, max, type SQL } from 'drizzle-orm';
 import type { Game, GameRecord } from '../domain/game';
 import type { Instant } from '../domain/instant';
+import type { EncodedSamples } from '../domain/samples';
 import type { Database } from './database';
 import { deletedGames, games, gameSamples, seasons } from './schema';
 
@@ -82,6 +83,12 @@ export function countGames(database: Database, seasonId?: string): number {
 
 export function findGame(database: Database, gameId: string): Game | null {
   return selectGames(database, eq(games.id, gameId), 1)[0] ?? null;
+}
+
+export function findGameSamples(database: Database, gameId: string): EncodedSamples | null {
+  return (
+    database.select(SAMPLE_COLUMNS).from(gameSamples).where(eq(gameSamples.gameId, gameId)).get() ?? null
+  );
 }
 
 export function findGameRecord(database: Database, gameId: string): GameRecord | null {

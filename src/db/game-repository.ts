@@ -32,13 +32,9 @@ export function summarizeGameRecord(record: GameRecord): GameSummary {
 }
 
 /** Inserts or replaces `record` with its summary, and removes its tombstone. */
-export function saveGame(
-  database: Database,
-  record: GameRecord | StoredGame,
-  summary = summarizeGameRecord(record),
-): void {
+export function saveGame(database: Database, record: GameRecord | StoredGame): void {
   const { samples, ...fields } = record;
-  const gameRow = { ...fields, ...summary };
+  const gameRow = { ...fields, ...summarizeGameRecord(record) };
   database.transaction((transaction) => {
     transaction.insert(games).values(gameRow).onConflictDoUpdate({ target: games.id, set: gameRow }).run();
     // The samples of a game id never change.

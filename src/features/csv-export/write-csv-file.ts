@@ -3,7 +3,7 @@ import { unparse } from 'papaparse';
 import { runInBatches, type ProgressListener } from '../../data/run-in-batches';
 import { hasProAccess } from '../../db/access';
 import { listGameVersions } from '../../db/export-queries';
-import { findGame, findGameRecord } from '../../db/game-queries';
+import { findGame, findGameSamples } from '../../db/game-queries';
 import { listSeasons } from '../../db/season-repository';
 import { readSetting } from '../../db/settings-repository';
 import type { Instant } from '../../domain/instant';
@@ -46,10 +46,10 @@ export async function writeCsvFile(
 
   function formatGameRow(gameId: string): string {
     const game = findGame(database, gameId);
-    const record = findGameRecord(database, gameId);
+    const encodedSamples = findGameSamples(database, gameId);
     // The game may have been deleted since it was listed.
-    if (!game || !record) return '';
-    const samples = decodeSamples(record.samples);
+    if (!game || !encodedSamples) return '';
+    const samples = decodeSamples(encodedSamples);
     return formatRow(Object.values(columns).map((getCell) => getCell(game, samples)));
   }
 

@@ -2,7 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 import { useMemo, useState, type ReactNode } from 'react';
 import { useDatabaseQuery } from '../../data/use-database';
 import { getGameAccess } from '../../db/access';
-import { findGame, findGameRecord } from '../../db/game-queries';
+import { findGame, findGameSamples } from '../../db/game-queries';
 import { getShiftIntervals, type Game } from '../../domain/game';
 import { decodeSamples, type EncodedSamples, type Samples } from '../../domain/samples';
 import { calculateShifts, type Shift } from '../../domain/shift';
@@ -38,7 +38,7 @@ function DecodedGame({
 function GameLoader({ gameId, children }: GameGateProps & { gameId: string }): ReactNode {
   const { game, encodedSamples } = useDatabaseQuery(['game-detail', gameId], (database) => ({
     game: findGame(database, gameId),
-    encodedSamples: findGameRecord(database, gameId)?.samples,
+    encodedSamples: findGameSamples(database, gameId),
   }));
   if (!game || !encodedSamples) {
     return <NotFoundScreen title="Game not found" message="It was deleted, or it is not on this phone." />;
