@@ -1,13 +1,12 @@
 import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
-import { useDatabaseQuery } from '../../data/use-database';
-import { listSeasons } from '../../db/season-repository';
 import type { Game } from '../../domain/game';
 import { Chip } from '../../ui/chip';
 import { Sheet } from '../../ui/sheet';
 import { Text } from '../../ui/text';
 import { SPACING } from '../../ui/tokens';
+import { useSeasons } from '../seasons/use-seasons';
 import { useGamePages } from './use-game-pages';
 
 const WINDOW_HEIGHT_FRACTION = 0.6;
@@ -22,7 +21,7 @@ interface GameListSheetProps {
 /** A sheet of every game, newest first, read a page at a time and filtered by season. */
 export function GameListSheet({ renderRow, ...sheet }: GameListSheetProps): ReactNode {
   const { height } = useWindowDimensions();
-  const seasons = useDatabaseQuery(['seasons'], listSeasons);
+  const seasons = useSeasons();
   const [seasonId, setSeasonId] = useState<string>();
   const { games, loadNextPage } = useGamePages(seasonId);
   return (

@@ -1,13 +1,11 @@
 import Lock from 'lucide-react-native/icons/lock';
 import type { ReactNode } from 'react';
-import { useDatabaseQuery } from '../../data/use-database';
-import { countHiddenGames } from '../../db/access';
 import { formatCount } from '../../domain/format';
 import { Notice } from '../../ui/notice';
-import { openPaywall } from '../paywall/use-pro-access';
+import { openPaywall, useHiddenGameCount } from '../paywall/use-pro-access';
 
 export function HiddenGamesNotice(): ReactNode {
-  const hiddenGameCount = useDatabaseQuery(['hidden-game-count'], countHiddenGames);
+  const hiddenGameCount = useHiddenGameCount();
   if (hiddenGameCount === 0) return null;
   return (
     <Notice

@@ -1,15 +1,14 @@
 import { FlashList } from '@shopify/flash-list';
 import { useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useDatabaseQuery } from '../../data/use-database';
 import { useUnits } from '../../data/use-setting';
-import { listSeasons } from '../../db/season-repository';
 import { Button } from '../../ui/button';
 import { SectionHeading } from '../../ui/list';
 import { TabScreen } from '../../ui/tab-screen';
 import { SPACING } from '../../ui/tokens';
 import { useIsPro } from '../paywall/use-pro-access';
 import { EmptySeason } from '../seasons/empty-season';
+import { useSeasons } from '../seasons/use-seasons';
 import { WatchChip } from '../watch-sync/watch-chip';
 import { EmptyHistory } from './empty-history';
 import { GameCard } from './game-card';
@@ -24,7 +23,7 @@ export function HistoryScreen(): ReactNode {
   const units = useUnits();
   const [seasonId, setSeasonId] = useState<string | null>(null);
   // A deleted season or a refunded unlock clears the filter.
-  const season = useDatabaseQuery(['seasons'], listSeasons).find(({ id }) => isPro && id === seasonId);
+  const season = useSeasons().find(({ id }) => isPro && id === seasonId);
   const { games, loadNextPage } = useGamePages(season?.id);
   const items = useMemo(() => insertMonthHeadings(games), [games]);
 

@@ -5,17 +5,16 @@ import Trophy from 'lucide-react-native/icons/trophy';
 import Upload from 'lucide-react-native/icons/upload';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useDatabaseQuery } from '../../data/use-database';
-import { countHiddenGames } from '../../db/access';
 import { formatCount } from '../../domain/format';
 import { Icon } from '../../ui/icon';
 import { Text } from '../../ui/text';
 import { SPACING } from '../../ui/tokens';
 import { useColors } from '../../ui/use-colors';
+import { useHiddenGameCount } from './use-pro-access';
 
 export function ProFeatureList(): ReactNode {
   const colors = useColors();
-  const hiddenGameCount = useDatabaseQuery(['hidden-game-count'], countHiddenGames);
+  const hiddenGameCount = useHiddenGameCount();
   const historyCaption =
     hiddenGameCount > 0
       ? `${formatCount(hiddenGameCount, 'older game is', 'older games are')} waiting`

@@ -1,9 +1,13 @@
 import { router } from 'expo-router';
 import { useDatabaseQuery } from '../../data/use-database';
-import { hasProAccess } from '../../db/access';
+import { countHiddenGames, hasProAccess } from '../../db/access';
 
 export function useIsPro(): boolean {
   return useDatabaseQuery(['pro-access'], hasProAccess);
+}
+
+export function useHiddenGameCount(): number {
+  return useDatabaseQuery(['hidden-game-count'], countHiddenGames);
 }
 
 export function openPaywall(): void {

@@ -1,12 +1,11 @@
 import { router } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
-import { useDatabaseQuery } from '../../data/use-database';
-import { listSeasons } from '../../db/season-repository';
 import { ListRow } from '../../ui/list';
 import { OptionRow } from '../../ui/option-row';
 import { Sheet } from '../../ui/sheet';
 import { formatSeasonCaption } from './season-labels';
+import { useSeasons } from './use-seasons';
 
 interface SeasonPickerSheetProps {
   title: string;
@@ -24,7 +23,7 @@ export function SeasonPickerSheet({
   onSelect,
   onClose,
 }: SeasonPickerSheetProps): ReactNode {
-  const seasons = useDatabaseQuery(['seasons'], listSeasons);
+  const seasons = useSeasons();
   const options = [
     { id: null, name: noSeasonLabel, caption: undefined },
     ...seasons.map((season) => ({ ...season, caption: formatSeasonCaption(season) })),

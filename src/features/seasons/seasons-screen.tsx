@@ -2,8 +2,6 @@ import { router } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import Trophy from 'lucide-react-native/icons/trophy';
 import type { ReactNode } from 'react';
-import { useDatabaseQuery } from '../../data/use-database';
-import { listSeasons } from '../../db/season-repository';
 import { findSeasonForDate } from '../../domain/season';
 import { Button } from '../../ui/button';
 import { Chip } from '../../ui/chip';
@@ -12,6 +10,7 @@ import { TabScreen } from '../../ui/tab-screen';
 import { useIsPro } from '../paywall/use-pro-access';
 import { LockedSeasons } from './locked-seasons';
 import { SeasonCard } from './season-card';
+import { useSeasons } from './use-seasons';
 import { useToday } from './use-today';
 
 const TITLE = 'Seasons';
@@ -21,7 +20,7 @@ function openNewSeason(): void {
 }
 
 function SeasonList(): ReactNode {
-  const seasons = useDatabaseQuery(['seasons'], listSeasons);
+  const seasons = useSeasons();
   const currentSeason = findSeasonForDate(seasons, useToday());
 
   if (seasons.length === 0) {
